@@ -1,0 +1,26 @@
+"""Maintenance commands for the `flask` CLI."""
+
+import time
+
+import click
+from flask import Blueprint
+
+from phasewell_server.photo_files import delete_files
+from phasewell_server.photo_store import find_orphaned_files
+
+# A newer file without a row may belong to an upload that has not committed yet.
+MIN_ORPHAN_AGE_SECONDS = 60 * 60
+
+blueprint = Blueprint("commands", __name__, cli_group=None)
+
+
+@blueprint.cli.command("remove-orphans")
+@click.option("--dry-run", is_flag=True, help="Count the orphaned files without removing them.")
+def remove_orphans(dry_run: bool) -> None:
+    """Remove photo files that have no row and are over an hour old."""
+    file_names = find_orphaned_files(modified_before=time.time() - MIN_ORPHAN_AGE_SECONDS)
+    if dry_run:
+        click.echo(f"Orphaned files found: {len(file_names)}")
+        return
+    delete_files(file_names)
+    click.echo(f"Orphaned files removed: {len(file_names)}")
