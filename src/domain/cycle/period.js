@@ -4,6 +4,7 @@ import { MIN_CYCLE_LENGTH } from './cycleLength';
 // A cycle record stores the dates of the period that begins it. `cycles` is sorted by `startDate`.
 
 export const MAX_PERIOD_LENGTH = 10;
+export const MAX_CYCLE_NOTE_LENGTH = 1000;
 
 export function countPeriodDays(startDate, endDate) {
   return countDaysBetween(startDate, endDate) + 1;
@@ -24,10 +25,19 @@ export function canBeOngoing(startDate, today) {
   return countPeriodDays(startDate, today) <= MAX_PERIOD_LENGTH;
 }
 
+function calculateEndDate(startDate, periodLength, nextStartDate) {
+  const endDate = addDays(startDate, periodLength - 1);
+  return nextStartDate ? getEarlierDate(endDate, addDays(nextStartDate, -1)) : endDate;
+}
+
 /** Returns the end of a period of typical length, capped to the day before `nextStartDate`. */
 export function proposeEndDate({ startDate, profile, nextStartDate }) {
-  const typicalEndDate = addDays(startDate, profile.avgPeriodLength - 1);
-  return nextStartDate ? getEarlierDate(typicalEndDate, addDays(nextStartDate, -1)) : typicalEndDate;
+  return calculateEndDate(startDate, profile.avgPeriodLength, nextStartDate);
+}
+
+/** Returns the end of a period of maximum length, capped to the day before `nextStartDate`. */
+export function getLatestEndDate(startDate, nextStartDate) {
+  return calculateEndDate(startDate, MAX_PERIOD_LENGTH, nextStartDate);
 }
 
 /** Returns the end date for a new period: null if it may be ongoing, or else the proposed end. */

@@ -59,7 +59,9 @@ function validatePosition(cycle, otherCycles) {
 export function validatePeriod({ cycle, cycles, today }) {
   const storedCycle = cycles.find(({ id }) => id === cycle.id);
   // Westward travel can put a stored date ahead of today; it stays valid.
-  const latestAllowedDate = storedCycle ? getLaterDate(today, getLastLoggedDate(storedCycle)) : today;
+  const latestAllowedDate = storedCycle
+    ? getLaterDate(today, getLastLoggedDate(storedCycle))
+    : today;
   validateDates(cycle, latestAllowedDate);
   validatePosition(
     cycle,

@@ -1,0 +1,39 @@
+import { createNameSearch } from './search';
+
+const search = createNameSearch([
+  { name: 'Eggplant' },
+  { name: 'Fried egg' },
+  { name: 'Egg' },
+  { name: 'Banana bread' },
+  { name: 'Banana' },
+  { name: 'Crème fraîche' },
+  { name: 'Courgette', aliases: ['zucchini'] },
+]);
+
+function searchNames(query) {
+  return search(query).map(({ name }) => name);
+}
+
+describe('createNameSearch', () => {
+  it('ranks an equal name, then an equal word, then a prefix', () => {
+    expect(searchNames('egg')).toEqual(['Egg', 'Fried egg', 'Eggplant']);
+  });
+
+  it.each([
+    ['a misspelling', 'bananna', 'Banana'],
+    ['a plural', 'eggs', 'Egg'],
+    ['words in another order', 'egg fried', 'Fried egg'],
+    ['an alias', 'Zucchini', 'Courgette'],
+    ['text without accents', 'creme', 'Crème fraîche'],
+  ])('matches %s', (_description, query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  it('returns nothing if one query word matches no name', () => {
+    expect(searchNames('banana split')).toEqual([]);
+  });
+
+  it('returns every item for a blank query', () => {
+    expect(searchNames(' ')).toHaveLength(7);
+  });
+});
