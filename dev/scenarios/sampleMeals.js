@@ -1,0 +1,3 @@
+export function buildSampleMeals() {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { createCycleActions } from './cycleActions';
+import { createJournalActions } from './journalActions';
+import { createMealActions } from './mealActions';
+import { createPhotoActions } from './photoActions';
+import { createProfileActions } from './profileActions';
+import { createStorageActions } from './storageActions';
+import { createSubscriptionActions } from './subscriptionActions';
+import { createWorkoutActions } from './workoutActions';
+
+/** `context` is `{ store, services, storage }`. An action throws a RuleError to refuse a change. */
+export function createActions(context) {
+  return {
+    ...createStorageActions(context),
+    ...createProfileActions(context),
+    ...createSubscriptionActions(context),
+    ...createCycleActions(context),
+    ...createWorkoutActions(context),
+    ...createMealActions(context),
+    ...createJournalActions(context),
+    ...createPhotoActions(context),
+  };
+}

@@ -1,0 +1,34 @@
+import { createWriteQueue } from './createWriteQueue';
+import { planWrites } from './planWrites';
+import { readStoredState } from './readStoredState';
+import { STORAGE_VERSION } from './storageFormat';
+
+/**
+ * The `storage` of zustand's `persist`. It splits the state over one key per field and month, and
+ * writes only those whose reference changed. It writes nothing until `enableWrites` is called,
+ * because `persist` would otherwise store the defaults over data that it failed to read.
+ */
+export function createPartitionedStorage({ keyValueStorage, onFailureChange }) {
+  const writeQueue = createWriteQueue({ keyValueStorage, onFailureChange });
+  let isWritable = false;
+  let previousState = null;
+
+  return {
+    async getItem() {
+      return { state: await readStoredState(keyValueStorage), version: STORAGE_VERSION };
+    },
+
+    setItem(_name, { state }) {
+      if (isWritable) {
+        writeQueue.enqueue(planWrites(previousState, state));
+      }
+      previousState = state;
+    },
+
+    enableWrites() {
+      isWritable = true;
+    },
+
+    flushWrites: writeQueue.flush,
+  };
+}

@@ -1,0 +1,30 @@
+import { addRecords, countRecords } from '../../domain/monthlyRecords';
+import { restampCollections } from '../phaseStamping';
+import { MONTHLY_FIELD_NAMES, STORAGE_VERSION } from './storageFormat';
+
+/** Of two copies of an id, which an interrupted move leaves, keeps the later `updatedAt`. */
+function removeStaleCopies(collection) {
+  const recordsById = new Map();
+  for (const records of Object.values(collection)) {
+    records.forEach((record) => {
+      const otherCopy = recordsById.get(record.id);
+      if (!otherCopy || record.updatedAt > otherCopy.updatedAt) {
+        recordsById.set(record.id, record);
+      }
+    });
+  }
+  const hasStaleCopies = recordsById.size < countRecords(collection);
+  return hasStaleCopies ? addRecords({}, [...recordsById.values()]) : collection;
+}
+
+/** Returns hydrated `state` with every update that a kill interrupted completed. */
+export function repairStoredState(state) {
+  const repairedState = { ...state, formatVersion: STORAGE_VERSION };
+  for (const name of MONTHLY_FIELD_NAMES) {
+    repairedState[name] = removeStaleCopies(state[name]);
+  }
+  if (state.stampedRevision !== state.cycleRevision) {
+    Object.assign(repairedState, restampCollections(repairedState));
+  }
+  return repairedState;
+}

@@ -1,0 +1,86 @@
+import * as fc from 'fast-check';
+import { cycleHistoryArbitrary } from '../../test/arbitraries';
+import { buildCycle, buildLapsedState } from '../../test/builders';
+import {
+  createTestServices,
+  createTestStore,
+  interruptWritesAfter,
+  launchStore,
+} from '../../test/testStore';
+import { createPhaseLookup } from '../domain/cycle/phase';
+import { addDays } from '../domain/dates';
+import { addRecords, listRecords } from '../domain/monthlyRecords';
+import { stampRecord } from './phaseStamping';
+
+function buildEntries(dates) {
+  return addRecords(
+    {},
+    dates.map((date) => ({ id: date, date })),
+  );
+}
+
+function listEntryPhases(store) {
+  return listRecords(store.getState().journalEntries).map(({ phase }) => phase);
+}
+
+const lateOptions = {
+  now: '2027-02-02T12:00',
+  state: buildLapsedState({
+    cycles: [buildCycle('2027-01-03')],
+    journalEntries: buildEntries(['2027-01-31', '2027-02-01', '2027-02-02']),
+  }),
+};
+
+describe('stampRecord', () => {
+  it.each([
+    ['2026-12-29', null],
+    ['2027-01-09', 'follicular'],
+  ])('stamps a record of %s with phase %p', async (date, expectedPhase) => {
+    expect(stampRecord(await createTestStore(), { date }).phase).toBe(expectedPhase);
+  });
+});
+
+describe('restamping', () => {
+  it('makes late entries menstrual when their period is logged afterwards', async () => {
+    const { store, actions } = await createTestStore(lateOptions);
+    actions.startPeriod('2027-01-31');
+
+    expect(listEntryPhases(store)).toEqual(['menstrual', 'menstrual', 'menstrual']);
+  });
+
+  it('follows a change of the default cycle length', async () => {
+    const { store, actions } = await createTestStore(lateOptions);
+    actions.saveProfileSettings({ avgCycleLength: 30 });
+
+    expect(listEntryPhases(store)).toEqual(['late', 'luteal', 'luteal']);
+  });
+
+  it.each([2, 3, 4])(
+    'completes at the next launch after a kill at write %i',
+    async (writeCount) => {
+      const services = await createTestServices(lateOptions);
+      const { actions } = await launchStore(interruptWritesAfter(services, writeCount));
+      actions.startPeriod('2027-01-31');
+      await new Promise(setImmediate);
+      const { store } = await launchStore(services);
+
+      expect(listEntryPhases(store)).toEqual(['menstrual', 'menstrual', 'menstrual']);
+    },
+  );
+
+  it('leaves no stale phase after any cycle of any history is deleted', async () => {
+    const journalEntries = buildEntries(
+      Array.from({ length: 200 }, (_, index) => addDays('2025-12-20', index * 3)),
+    );
+    const property = fc.asyncProperty(cycleHistoryArbitrary, fc.nat(), async (history, index) => {
+      const { store, actions } = await createTestStore({ state: { ...history, journalEntries } });
+      actions.deleteCycle(history.cycles[index % history.cycles.length].id);
+
+      const getPhase = createPhaseLookup(store.getState());
+      expect(listEntryPhases(store)).toEqual(
+        listRecords(journalEntries).map(({ date }) => getPhase(date)),
+      );
+    });
+    await fc.assert(property, { seed: 1 });
+  });
+});
