@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/layout';
+import { applyOpacity } from '../../constants/palettes';
+import { usePalette } from '../../hooks/usePalette';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+const TONES = {
+  info: { color: 'primary', icon: 'information-circle' },
+  success: { color: 'success', icon: 'checkmark-circle' },
+  pro: { color: 'pro', icon: 'lock-closed' },
+  danger: { color: 'danger', icon: 'alert-circle' },
+};
+
+/** An inline notice. The optional `action` is `{ label, onPress }`. */
+export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message, action }) {
+  const { color } = TONES[tone];
+  const toneColor = usePalette()[color];
+  const colors = {
+    backgroundColor: applyOpacity(toneColor, 0.1),
+    borderColor: applyOpacity(toneColor, 0.2),
+  };
+
+  return (
+    <Row gap="md" style={[styles.banner, colors]}>
+      <Icon name={icon} color={color} />
+      <Row isWrapping style={styles.content}>
+        <View accessible role="alert" aria-live="polite" style={styles.text}>
+          {title && <AppText variant="label">{title}</AppText>}
+          <AppText variant="caption">{message}</AppText>
+        </View>
+        {action && <Button variant="text" isCompact {...action} />}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+  content: { flex: 1, rowGap: 0 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useServices } from '../../context/ServicesContext';
+import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
+import { usePalette } from '../../hooks/usePalette';
+import { Portal } from './Portal';
+
+function Scrim({ onPress }) {
+  const palette = usePalette();
+  const opacity = useAnimatedProgress(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }, animatedStyle]}
+    >
+      <Pressable accessible={false} onPress={onPress} style={styles.fill} />
+    </Animated.View>
+  );
+}
+
+/** Covers the app while mounted. A tap outside `children`, or Android's back, calls `onClose`. */
+export function Overlay({ onClose, style, children }) {
+  const { backButton } = useServices();
+  const handleBackPress = useEffectEvent(onClose);
+
+  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View onAccessibilityEscape={onClose} style={[styles.container, style]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  container: { flex: 1, pointerEvents: 'box-none' },
+});

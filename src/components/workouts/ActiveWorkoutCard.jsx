@@ -1,0 +1,3 @@
+export function ActiveWorkoutCard() {
+  return null;
+}

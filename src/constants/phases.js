@@ -1,0 +1,19 @@
+/** How each phase is displayed. `color` and `textColor` are palette keys. */
+export const PHASE_STYLES = {
+  menstrual: { label: 'Menstrual', icon: 'water', color: 'menstrual', textColor: 'menstrualText' },
+  follicular: {
+    label: 'Follicular',
+    icon: 'leaf',
+    color: 'follicular',
+    textColor: 'follicularText',
+  },
+  ovulatory: { label: 'Ovulatory', icon: 'sunny', color: 'ovulatory', textColor: 'ovulatoryText' },
+  luteal: { label: 'Luteal', icon: 'moon', color: 'luteal', textColor: 'lutealText' },
+  late: { label: 'Late', icon: 'time', color: 'muted', textColor: 'muted' },
+};
+
+/** Returns the name of `phase` for a screen reader. */
+export function getSpokenPhaseName(phase) {
+  const { label } = PHASE_STYLES[phase];
+  return phase === 'ovulatory' ? `${label} (estimated)` : label;
+}
