@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const ANDROID_CHANNELS = {
+  reminders: { name: 'Reminders', importance: Notifications.AndroidImportance.DEFAULT },
+  restTimer: { name: 'Rest timer', importance: Notifications.AndroidImportance.HIGH },
+};
+
+async function createAndroidChannels() {
+  if (Platform.OS !== 'android') {
+    return;
+  }
+  for (const [channelId, channel] of Object.entries(ANDROID_CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(channelId, channel);
+  }
+}
+
+// Android reports `denied` before the first request, so `canAskAgain` decides.
+function toPermission({ granted, canAskAgain }) {
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function buildTrigger({ channelId, fireAt, dailyTime }) {
+  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+  if (fireAt) {
+    return { type: DATE, channelId, date: fireAt };
+  }
+  const [hour, minute] = dailyTime.split(':').map(Number);
+  return { type: DAILY, channelId, hour, minute };
+}
+
+/**
+ * Local notifications. A permission is `granted`, `undetermined` or `denied`.
+ *
+ * @typedef {object} LocalNotification
+ * @property {string} id Scheduling an id again replaces the pending notification.
+ * @property {'reminders' | 'restTimer'} channelId
+ * @property {string} title
+ * @property {string} body
+ * @property {Date} [fireAt] Fires once.
+ * @property {string} [dailyTime] `HH:mm`; fires every day.
+ */
+export function createNotifications() {
+  return {
+    async getPermission() {
+      return toPermission(await Notifications.getPermissionsAsync());
+    },
+
+    async requestPermission() {
+      // Android 13 shows no permission prompt until a channel exists.
+      await createAndroidChannels();
+      const { granted } = await Notifications.requestPermissionsAsync();
+      return granted ? 'granted' : 'denied';
+    },
+
+    /** @param {LocalNotification} notification */
+    async scheduleNotification(notification) {
+      await createAndroidChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: notification.id,
+        content: { title: notification.title, body: notification.body, sound: true },
+        trigger: buildTrigger(notification),
+      });
+    },
+
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  };
+}
