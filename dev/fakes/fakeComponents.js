@@ -1,0 +1,4 @@
+import { FakeDatePicker } from './FakeDatePicker';
+
+/** The services that are components, kept apart so that store tests load no React Native. */
+export const fakeComponents = { DatePicker: FakeDatePicker };

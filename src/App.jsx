@@ -1,0 +1,57 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { fontAssets } from './constants/typography';
+import { ServicesContext } from './context/ServicesContext';
+import { StoreContext } from './context/StoreContext';
+import { AppShell } from './navigation/AppShell';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+import { createAppStore } from './store/createAppStore';
+import { startMonitors } from './store/monitors/startMonitors';
+
+SplashScreen.preventAutoHideAsync();
+
+/** `services` is everything outside the app; see `createDeviceServices`. */
+export function App({ services }) {
+  const [appStore] = useState(() => createAppStore(services));
+  const isHydrated = useStore(appStore.store, (state) => state.isHydrated);
+  const hydrationFailure = useStore(appStore.store, (state) => state.hydrationFailure);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const isReady = Boolean((areFontsLoaded || fontError) && (isHydrated || hydrationFailure));
+
+  useEffect(() => {
+    appStore.actions.hydrateStore();
+  }, [appStore]);
+
+  useEffect(() => (isHydrated ? startMonitors(appStore) : undefined), [appStore, isHydrated]);
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <StoreContext value={appStore}>
+            <StatusBar style="auto" />
+            <ErrorBoundary>
+              {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
+            </ErrorBoundary>
+          </StoreContext>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

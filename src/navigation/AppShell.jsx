@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { PortalHost, PortalProvider } from '../components/ui/Portal';
+import { ScreenNoticeContext } from '../components/ui/Screen';
+import { WriteFailureBanner } from '../components/WriteFailureBanner';
+import { palettes } from '../constants/palettes';
+import { DialogProvider } from '../context/DialogContext';
+import { SnackbarProvider } from '../context/SnackbarContext';
+import { useAppStore } from '../context/StoreContext';
+import { usePalette } from '../hooks/usePalette';
+import { RootStack } from './RootStack';
+
+function buildNavigationTheme(palette) {
+  return {
+    ...DefaultTheme,
+    dark: palette === palettes.dark,
+    colors: { ...DefaultTheme.colors, background: palette.page },
+  };
+}
+
+/** The screens and, from bottom to top, the layers above them: sheets and dialogs, the snackbar. */
+export function AppShell() {
+  const palette = usePalette();
+  const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
+  const hasWriteFailed = useAppStore((state) => state.hasWriteFailed);
+
+  return (
+    <NavigationContainer theme={theme}>
+      <ScreenNoticeContext value={hasWriteFailed ? <WriteFailureBanner /> : null}>
+        <SnackbarProvider>
+          <PortalProvider>
+            <DialogProvider>
+              <PortalHost>
+                <RootStack />
+              </PortalHost>
+            </DialogProvider>
+          </PortalProvider>
+        </SnackbarProvider>
+      </ScreenNoticeContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,154 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  FormField,
+  NumberField,
+  Row,
+  Screen,
+  SegmentedControl,
+  StackHeader,
+  Stepper,
+} from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useActions, useAppStore } from '../../context/StoreContext';
+import {
+  CYCLE_LENGTH_RANGE,
+  PERIOD_LENGTH_RANGE,
+  profileSettingsSchema,
+} from '../../domain/profile';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+const LENGTH_FIELDS = [
+  { name: 'avgCycleLength', title: 'Cycle length', label: 'cycle length', ...CYCLE_LENGTH_RANGE },
+  {
+    name: 'avgPeriodLength',
+    title: 'Period length',
+    label: 'period length',
+    ...PERIOD_LENGTH_RANGE,
+  },
+];
+const GRAM_FIELDS = [
+  { name: 'proteinTarget', label: 'Protein', nextName: 'carbsTarget' },
+  { name: 'carbsTarget', label: 'Carbs', nextName: 'fatTarget' },
+  { name: 'fatTarget', label: 'Fat' },
+];
+const WEIGHT_UNIT_OPTIONS = [
+  { value: 'kg', label: 'Kilograms' },
+  { value: 'lb', label: 'Pounds' },
+];
+
+function toFormValues(profile) {
+  return {
+    avgCycleLength: profile.avgCycleLength,
+    avgPeriodLength: profile.avgPeriodLength,
+    weightUnit: profile.weightUnit,
+    calorieTarget: String(profile.calorieTarget),
+    proteinTarget: String(profile.proteinTarget),
+    carbsTarget: String(profile.carbsTarget),
+    fatTarget: String(profile.fatTarget),
+  };
+}
+
+function SettingsCard({ title, hint, children }) {
+  return (
+    <Card>
+      <AppText variant="overline" color="muted" role="heading">
+        {title}
+      </AppText>
+      {children}
+      <AppText variant="caption" color="muted">
+        {hint}
+      </AppText>
+    </Card>
+  );
+}
+
+export function ProfileScreen() {
+  const profile = useAppStore((state) => state.profile);
+  const { saveProfileSettings } = useActions();
+  const { haptics } = useServices();
+  const form = useForm({
+    defaultValues: toFormValues(profile),
+    resolver: yupResolver(profileSettingsSchema),
+  });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+
+  const handleSave = form.handleSubmit((settings) => {
+    saveProfileSettings(settings);
+    haptics.playSuccess();
+    leaveScreen();
+  });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Profile"
+          action={<Button label="Save" isCompact onPress={handleSave} />}
+        />
+      }
+    >
+      <SettingsCard
+        title="Daily targets"
+        hint="These are starting values. Change them to suit you."
+      >
+        <FormField
+          form={form}
+          name="calorieTarget"
+          nextName="proteinTarget"
+          component={NumberField}
+          label="Calories"
+          unit="kcal"
+          isInteger
+        />
+        <Row gap="md" style={styles.gramFields}>
+          {GRAM_FIELDS.map((field) => (
+            <FormField
+              key={field.name}
+              form={form}
+              component={NumberField}
+              unit="g"
+              isInteger
+              style={styles.fill}
+              {...field}
+            />
+          ))}
+        </Row>
+      </SettingsCard>
+      <SettingsCard
+        title="Your typical cycle"
+        hint="Cycle length is used until you’ve logged a full cycle. Period length is used while a period has no end."
+      >
+        {LENGTH_FIELDS.map(({ title, ...field }) => (
+          <Row key={field.name}>
+            <AppText variant="row" style={styles.fill}>
+              {title}
+            </AppText>
+            <FormField form={form} component={Stepper} unit="days" {...field} />
+          </Row>
+        ))}
+      </SettingsCard>
+      <SettingsCard
+        title="Weight unit"
+        hint="Used for totals and new sets. Logged sets keep the unit you typed."
+      >
+        <FormField
+          form={form}
+          name="weightUnit"
+          component={SegmentedControl}
+          label="Weight unit"
+          options={WEIGHT_UNIT_OPTIONS}
+        />
+      </SettingsCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gramFields: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});

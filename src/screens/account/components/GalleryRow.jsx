@@ -1,0 +1,3 @@
+export function GalleryRow() {
+  return null;
+}

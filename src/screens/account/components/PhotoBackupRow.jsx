@@ -1,0 +1,3 @@
+export function PhotoBackupRow() {
+  return null;
+}

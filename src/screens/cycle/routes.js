@@ -1,0 +1,3 @@
+import { CycleEditorScreen } from './CycleEditorScreen';
+
+export const cycleRoutes = [{ name: 'CycleEditor', component: CycleEditorScreen, isModal: true }];

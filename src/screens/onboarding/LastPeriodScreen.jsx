@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { DateCalendar } from '../../components/calendar/DateCalendar';
+import { Card } from '../../components/ui';
+import { useToday } from '../../hooks/useToday';
+import { QuestionScreen } from './components/QuestionScreen';
+
+export function LastPeriodScreen({ navigation }) {
+  const today = useToday();
+  const [lastStartDate, setLastStartDate] = useState(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function submitDate() {
+    setIsSubmitted(true);
+    if (lastStartDate) {
+      navigation.navigate('CycleLength', { lastStartDate });
+    }
+  }
+
+  return (
+    <QuestionScreen
+      step={1}
+      question="When did your last period start?"
+      hint="Tap the first day of bleeding. Your best guess is fine, and you can change it later."
+      error={isSubmitted && !lastStartDate ? 'Choose a day to continue.' : null}
+      onContinue={submitDate}
+    >
+      <Card isHero>
+        <DateCalendar value={lastStartDate} maximumDate={today} onChange={setLastStartDate} />
+      </Card>
+    </QuestionScreen>
+  );
+}

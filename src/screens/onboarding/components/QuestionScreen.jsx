@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  FieldError,
+  LinearProgress,
+  Screen,
+  StackHeader,
+} from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
+
+const STEP_COUNT = 3;
+
+export function QuestionScreen({ step, question, hint, error, onContinue, children }) {
+  const stepLabel = (
+    <AppText variant="label" color="muted">
+      Step {step} of {STEP_COUNT}
+    </AppText>
+  );
+  const header = (
+    <StackHeader action={stepLabel}>
+      <LinearProgress fraction={step / STEP_COUNT} trackColor="border" />
+    </StackHeader>
+  );
+  const footer = (
+    <>
+      <FieldError message={error} />
+      <Button label={step === STEP_COUNT ? 'Finish' : 'Continue'} onPress={onContinue} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View style={styles.heading}>
+        <AppText variant="title" role="heading">
+          {question}
+        </AppText>
+        <AppText color="muted">{hint}</AppText>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.sm, gap: spacing.sm },
+});

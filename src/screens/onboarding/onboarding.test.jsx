@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+
+async function openFirstQuestion() {
+  await renderApp({ state: {}, now: '2027-01-19T12:00' });
+  await pressControl('checkbox', 'I understand and accept');
+  await pressButton('Get started');
+}
+
+describe('onboarding', () => {
+  it('requires the disclaimer to be accepted', async () => {
+    await renderApp({ state: {} });
+    await pressButton('Get started');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Please accept this to continue.');
+  });
+
+  it('requires the last start date', async () => {
+    await openFirstQuestion();
+    await pressButton('Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a day to continue.');
+  });
+
+  it('disables future dates', async () => {
+    await openFirstQuestion();
+
+    expect(screen.getByLabelText('Wednesday, 20 January')).toBeDisabled();
+  });
+
+  it('says that an older period is closed at the typical length', async () => {
+    await openFirstQuestion();
+    await pressButton('Monday, 4 January');
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Increase period length');
+
+    expect(screen.getByText(/We’ll log your last period as 4–9 Jan/)).toBeOnTheScreen();
+  });
+});

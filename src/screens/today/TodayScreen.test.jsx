@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { buildCycle, buildLapsedState, buildProState, buildState } from '../../../test/builders';
+import { advanceTime, launchApp, pickDate, pressButton, renderApp } from '../../../test/renderApp';
+import { createTestServices } from '../../../test/testStore';
+
+const openPeriodState = buildState({ cycles: [buildCycle('2027-01-06', null)] });
+
+describe('TodayScreen', () => {
+  it('moves to the next cycle day at midnight', async () => {
+    await renderApp({ now: '2027-01-09T23:59:59' });
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Day 12, Ovulatory (estimated)')).toBeOnTheScreen();
+  });
+
+  it('asks for the period start if no cycle is logged', async () => {
+    await renderApp({ state: buildState({ cycles: [] }) });
+    await pressButton('Log period start');
+    await pickDate('2027-01-07');
+
+    expect(screen.getByLabelText('Day 3, Menstrual')).toBeOnTheScreen();
+  });
+
+  it('starts a period in one tap from the first day of the likely window', async () => {
+    await renderApp({ now: '2027-01-22T12:00' });
+    await pressButton('Start period today');
+
+    expect(screen.getByLabelText('Day 1, Menstrual')).toBeOnTheScreen();
+  });
+
+  it('undoes a start', async () => {
+    await renderApp({ now: '2027-01-22T12:00' });
+    await pressButton('Start period today');
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Day 24, Luteal')).toBeOnTheScreen();
+  });
+
+  it('ends a period in one tap', async () => {
+    await renderApp({ state: openPeriodState });
+    await pressButton('End period today');
+
+    expect(screen.getByText('Period logged for 6–9 Jan.')).toBeOnTheScreen();
+  });
+
+  it('proposes the typical length for a period that is open past day 10', async () => {
+    await renderApp({ state: openPeriodState, now: '2027-01-16T12:00' });
+    await pressButton('Ended 10 Jan');
+
+    expect(screen.queryByText('When did your period end?')).toBeNull();
+  });
+
+  it.each([
+    ['2027-02-01T12:00', 'Still within your likely window, 22 Jan – 1 Feb'],
+    ['2027-02-02T12:00', 'Past your likely window, 22 Jan – 1 Feb'],
+  ])('relates %s to the window while late', async (now, expectedText) => {
+    await renderApp({ now });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers a lapsed subscriber to renew', async () => {
+    await renderApp({ state: buildLapsedState() });
+
+    expect(screen.getByRole('button', { name: 'Renew' })).toBeOnTheScreen();
+  });
+
+  it('asks her to connect if Pro lapsed only because the store is unreachable', async () => {
+    const services = await createTestServices({ state: buildProState(), now: '2027-01-20T12:00' });
+    services.network.setMode('offline');
+    await launchApp(services);
+
+    expect(screen.getByText('Connect to confirm Pro')).toBeOnTheScreen();
+  });
+
+  it('reports a failed write', async () => {
+    const services = await renderApp({ state: openPeriodState });
+    services.keyValueStorage.setMode('diskFull');
+    await pressButton('End period today');
+
+    expect(screen.getByText('Your latest changes aren’t saved yet')).toBeOnTheScreen();
+  });
+});

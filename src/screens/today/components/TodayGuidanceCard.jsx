@@ -1,0 +1,3 @@
+export function TodayGuidanceCard() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { buildCycle, buildState } from '../builders';
+import { openTab, pressButton, renderApp } from '../renderApp';
+import { readStoredValues } from '../testStore';
+
+const state = buildState({ cycles: [buildCycle('2027-01-06', null)] });
+
+async function endPeriodFourDaysAgo() {
+  await openTab('Cycle');
+  await pressButton('Tuesday, 5 January');
+  await pressButton('End period');
+}
+
+describe('ending a period before its start', () => {
+  it('shows an error', async () => {
+    await renderApp({ state });
+    await endPeriodFourDaysAgo();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t end before it starts/);
+  });
+
+  it('saves nothing', async () => {
+    const services = await renderApp({ state });
+    const expectedValues = await readStoredValues(services);
+    await endPeriodFourDaysAgo();
+
+    expect(await readStoredValues(services)).toEqual(expectedValues);
+  });
+});

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, pressButton, pressControl, renderApp } from '../renderApp';
+
+async function purchaseMonthlyPlan() {
+  await renderApp();
+  await openTab('Train');
+  await pressButton('See Pro plans');
+  await pressControl('radio', /Monthly/);
+  await pressButton('Subscribe monthly');
+}
+
+describe('purchasing the monthly plan', () => {
+  it('unlocks Train', async () => {
+    await purchaseMonthlyPlan();
+    await openTab('Train');
+
+    expect(screen.queryByRole('button', { name: 'See Pro plans' })).toBeNull();
+  });
+
+  it('shows the plan and its renewal date under Subscription', async () => {
+    await purchaseMonthlyPlan();
+    await pressButton('Account');
+    await pressButton(/Subscription/);
+
+    expect(screen.getByText('Pro monthly')).toBeOnTheScreen();
+    expect(screen.getByText('Renews on 9 Feb 2027')).toBeOnTheScreen();
+  });
+});
