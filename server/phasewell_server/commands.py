@@ -4,7 +4,9 @@ import time
 
 import click
 from flask import Blueprint
+from sqlalchemy import text
 
+from phasewell_server.database import db
 from phasewell_server.photo_files import delete_files
 from phasewell_server.photo_store import find_orphaned_files
 
@@ -24,3 +26,11 @@ def remove_orphans(dry_run: bool) -> None:
         return
     delete_files(file_names)
     click.echo(f"Orphaned files removed: {len(file_names)}")
+
+
+@blueprint.cli.command("vacuum-database")
+def vacuum_database() -> None:
+    """Rebuild the database file, which erases any remnants of deleted rows."""
+    # secure_delete misses the stale copies that SQLite leaves when it moves rows between pages.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text("VACUUM"))

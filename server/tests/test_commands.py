@@ -54,3 +54,14 @@ def test_database_without_schema_removes_nothing(
 
     assert runner.invoke(args="remove-orphans").exit_code == 1
     assert read_photo_files() == [b"referenced"]
+
+
+def test_vacuum_erases_remnants_of_deleted_rows(runner, client, execute_sql, database_path):
+    client.upload_photo(album="Front view")
+    execute_sql("PRAGMA secure_delete = OFF")
+    execute_sql("DELETE FROM photos")
+    assert b"Front view" in database_path.read_bytes()
+
+    runner.invoke(args="vacuum-database")
+
+    assert b"Front view" not in database_path.read_bytes()
