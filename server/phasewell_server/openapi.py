@@ -22,6 +22,7 @@ DOCUMENT_PATH = Path(__file__).parent.parent / "openapi.json"
 REFERENCE_TEMPLATE = "#/components/schemas/{model}"
 BODY_MODELS = (ErrorResponse, Health, PhotoList, PhotoMetadata, PhotoUpload)
 ERROR_DESCRIPTIONS = {
+    400: "The body is not a complete multipart form.",
     401: "The token is missing or malformed.",
     403: "The upload would exceed the device's quota of photos or bytes.",
     404: "The device has no photo with this id.",
@@ -94,7 +95,7 @@ PHOTO_PATH_ITEM = {
         "responses": {
             "200": describe_response("The photo was replaced and is durable.", PhotoMetadata),
             "201": describe_response("The photo was created and is durable.", PhotoMetadata),
-            **describe_errors(401, 403, 413, 422, 500, 503, 507),
+            **describe_errors(400, 401, 403, 413, 422, 500, 503, 507),
         },
     },
     "get": {

@@ -10,6 +10,7 @@ from flask_login import login_required
 from phasewell_server import photo_store
 from phasewell_server.auth import get_token_hash
 from phasewell_server.errors import ApiError, validate_input
+from phasewell_server.multipart import parse_multipart_form
 from phasewell_server.schemas import PhotoList, PhotoPath, PhotoUpload
 
 blueprint = Blueprint("photos", __name__)
@@ -19,7 +20,7 @@ blueprint = Blueprint("photos", __name__)
 @login_required
 def upload_photo(id: str) -> ResponseReturnValue:
     path = validate_input(PhotoPath, {"id": id})
-    upload = validate_input(PhotoUpload, {**request.form.to_dict(), **request.files.to_dict()})
+    upload = validate_input(PhotoUpload, parse_multipart_form(request))
     metadata = upload.build_metadata(path.id)
     is_replacement = photo_store.save_photo(get_token_hash(), metadata, upload.file.stream)
     return metadata.model_dump(mode="json"), HTTPStatus.OK if is_replacement else HTTPStatus.CREATED

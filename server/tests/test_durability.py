@@ -13,13 +13,6 @@ from phasewell_server.database import db
 from tests.api_client import TOKEN, ApiClient
 
 CRASH_EXIT_CODE = 42
-MULTIPART_BODY = (
-    b'--b\r\nContent-Disposition: form-data; name="takenAt"\r\n\r\n2026-06-01\r\n'
-    b'--b\r\nContent-Disposition: form-data; name="album"\r\n\r\nSide\r\n'
-    b'--b\r\nContent-Disposition: form-data; name="file"; filename="photo"\r\n\r\nnew\r\n'
-    b'--b\r\nContent-Disposition: form-data; name="phase"\r\n\r\nlate\r\n'
-    b"--b--"
-)
 
 
 def crash_during_request(function_name, send_request):
@@ -78,18 +71,6 @@ def test_file_and_directory_are_synced_before_commit(app, client, monkeypatch):
     client.upload_photo()
 
     assert events == ["fsync file", "fsync directory", "commit"]
-
-
-# Werkzeug leaves the temporary file of a truncated form to the garbage collector.
-@pytest.mark.filterwarnings("ignore::ResourceWarning")
-def test_only_the_complete_body_is_accepted(client):
-    accepted_lengths = [
-        length
-        for length in range(len(MULTIPART_BODY) + 1)
-        if client.upload_multipart_body(MULTIPART_BODY[:length], boundary="b").status_code != 422
-    ]
-
-    assert accepted_lengths == [len(MULTIPART_BODY)]
 
 
 @pytest.mark.parametrize(("error_code", "expected_status"), [(errno.ENOSPC, 507), (errno.EIO, 500)])

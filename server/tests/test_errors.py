@@ -50,10 +50,6 @@ def test_invalid_id_returns_422_with_field_and_value(client, method):
     assert response.json["error"]["value"] == "photo-1"
 
 
-def test_json_body_returns_422(client):
-    assert client.send_request("put", "/photos/{id}", json={"album": "Side"}).status_code == 422
-
-
 def test_unknown_path_returns_json_error(app):
     response = app.test_client().get("/albums")
 

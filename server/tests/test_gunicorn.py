@@ -50,6 +50,6 @@ def test_aborted_upload_changes_nothing(port, client, read_photo_files):
         '--b\r\nContent-Disposition: form-data; name="file"; filename="photo"\r\n\r\npartial',
     )
 
-    assert status == 422
+    assert status == 400
     assert client.download_photo().data == b"old"
     assert read_photo_files() == [b"old"]
