@@ -21,6 +21,8 @@ function Bars({ bars, barHeights, width, height }) {
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }));
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
+  // BarChart applies `initialSpacing` to two nested views, so the offset is set outside it.
+  const paddingLeft = (columnWidth - barWidth) / 2;
 
   const data = bars.map(({ value, color = 'primary', isFaded }, index) => ({
     value: barHeights[index],
@@ -28,7 +30,7 @@ function Bars({ bars, barHeights, width, height }) {
   }));
 
   return (
-    <Animated.View aria-hidden style={[styles.bars, { height }, growthStyle]}>
+    <Animated.View aria-hidden style={[styles.bars, { height, paddingLeft }, growthStyle]}>
       <BarChart
         data={data}
         width={width}
@@ -36,7 +38,7 @@ function Bars({ bars, barHeights, width, height }) {
         maxValue={height}
         barWidth={barWidth}
         spacing={columnWidth - barWidth}
-        initialSpacing={(columnWidth - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderRadius={Math.min(spacing.sm, barWidth / 3)}
         yAxisLabelWidth={0}
