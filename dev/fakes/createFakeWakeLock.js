@@ -1,3 +1,12 @@
 export function createFakeWakeLock() {
-  return {};
+  let isHeld = false;
+  return {
+    async acquireLock() {
+      isHeld = true;
+    },
+    async releaseLock() {
+      isHeld = false;
+    },
+    isLockHeld: () => isHeld,
+  };
 }

@@ -1,4 +1,5 @@
-import { addRecords, countRecords } from '../../domain/monthlyRecords';
+import { addRecords, countRecords, findRecord } from '../../domain/monthlyRecords';
+import { resetTimer } from '../../domain/workouts/restTimer';
 import { restampCollections } from '../phaseStamping';
 import { MONTHLY_FIELD_NAMES, STORAGE_VERSION } from './storageFormat';
 
@@ -17,6 +18,15 @@ function removeStaleCopies(collection) {
   return hasStaleCopies ? addRecords({}, [...recordsById.values()]) : collection;
 }
 
+/** Finish writes the workout, then removes the active workout, then stops the rest timer. */
+function completeInterruptedFinish({ workouts, activeWorkout, restTimer }) {
+  if (activeWorkout && !findRecord(workouts, activeWorkout.id)) {
+    return {};
+  }
+  const hasCountdown = restTimer?.endsAt || restTimer?.pausedRemainingMs;
+  return { activeWorkout: null, restTimer: hasCountdown ? resetTimer(restTimer) : restTimer };
+}
+
 /** Returns hydrated `state` with every update that a kill interrupted completed. */
 export function repairStoredState(state) {
   const repairedState = { ...state, formatVersion: STORAGE_VERSION };
@@ -26,5 +36,5 @@ export function repairStoredState(state) {
   if (state.stampedRevision !== state.cycleRevision) {
     Object.assign(repairedState, restampCollections(repairedState));
   }
-  return repairedState;
+  return { ...repairedState, ...completeInterruptedFinish(repairedState) };
 }

@@ -1,0 +1,41 @@
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates';
+import { memoizeByReference } from '../memoizeByReference';
+import { listRecordsBetween } from '../monthlyRecords';
+import { calculateSum } from '../numbers';
+import { findBestResult } from './records';
+import { calculateVolume } from './volume';
+
+const MAX_TREND_POINT_COUNT = 30;
+
+/** Returns `{ kg, lb }`. */
+export const getWorkoutVolumes = memoizeByReference(({ sets }) => ({
+  kg: calculateVolume(sets, 'kg'),
+  lb: calculateVolume(sets, 'lb'),
+}));
+
+/** Returns the totals of `weekCount` Monday-to-Sunday weeks, ending with the week of `today`. */
+export function listWeeklyTotals({ workouts, today, weekCount, unit }) {
+  const firstDate = addDays(getWeekStart(today), (1 - weekCount) * DAYS_PER_WEEK);
+  const rangeWorkouts = listRecordsBetween(workouts, firstDate, addDays(today, DAYS_PER_WEEK));
+  return Array.from({ length: weekCount }, (_, index) => {
+    const startDate = addDays(firstDate, index * DAYS_PER_WEEK);
+    const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
+    const volumes = rangeWorkouts
+      .filter(({ date }) => date >= startDate && date <= endDate)
+      .map((workout) => getWorkoutVolumes(workout)[unit]);
+    return { startDate, endDate, volume: calculateSum(volumes), workoutCount: volumes.length };
+  });
+}
+
+/**
+ * Returns the best `{ workout, set }` of each of `entries`, oldest first. Above
+ * MAX_TREND_POINT_COUNT entries, each result is the best of several consecutive ones.
+ */
+export function listTrendResults(entries, metric) {
+  const bucketSize = Math.ceil(entries.length / MAX_TREND_POINT_COUNT);
+  const results = [];
+  for (let index = 0; index < entries.length; index += bucketSize) {
+    results.unshift(findBestResult(entries.slice(index, index + bucketSize), metric));
+  }
+  return results;
+}

@@ -1,0 +1,49 @@
+import { toInstant, toLocalTime } from '../dates';
+import { memoizeByReference } from '../memoizeByReference';
+
+const MINUTE_MS = 60_000;
+
+/** Splits `sets` into `{ exerciseId, sets }` groups of consecutive sets of one exercise. */
+export const groupSets = memoizeByReference((sets) => {
+  const groups = [];
+  for (const set of sets) {
+    if (groups.at(-1)?.exerciseId !== set.exerciseId) {
+      groups.push({ exerciseId: set.exerciseId, sets: [] });
+    }
+    groups.at(-1).sets.push(set);
+  }
+  return groups;
+});
+
+/** Returns the `{ name, exercises }` that a routine stores and a repeated workout starts from. */
+export function buildTemplate({ name, sets }) {
+  const exercises = groupSets(sets).map((group) => ({
+    exerciseId: group.exerciseId,
+    setCount: group.sets.length,
+  }));
+  return { name, exercises };
+}
+
+/** Returns 0 only if the duration is unknown, as in some imported workouts. */
+export function getDurationMinutes({ startedAt, endedAt }) {
+  const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
+  return durationMs > 0 ? Math.max(1, Math.round(durationMs / MINUTE_MS)) : 0;
+}
+
+/** Applies the values of `workoutDetailsSchema`. An unchanged start or duration stays exact. */
+export function applyWorkoutDetails(workout, { name, note, date, startTime, durationMinutes }) {
+  const hasSameStart = date === workout.date && startTime === toLocalTime(workout.startedAt);
+  const start = hasSameStart ? new Date(workout.startedAt) : toInstant(date, startTime);
+  const durationMs =
+    durationMinutes === getDurationMinutes(workout)
+      ? Date.parse(workout.endedAt) - Date.parse(workout.startedAt)
+      : durationMinutes * MINUTE_MS;
+  return {
+    ...workout,
+    name,
+    note: note || null,
+    date,
+    startedAt: start.toISOString(),
+    endedAt: new Date(start.getTime() + durationMs).toISOString(),
+  };
+}
