@@ -2,6 +2,7 @@ import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { seedServices } from '../dev/scenarios/seedServices';
 import { createAppStore } from '../src/store/createAppStore';
 import { buildState, DEFAULT_NOW } from './builders';
+import { createNodeCrypto } from './createNodeCrypto';
 
 /** Returns fake services that store `state`, with the clock at the local time `now`. */
 export async function createTestServices({
@@ -9,7 +10,7 @@ export async function createTestServices({
   now = DEFAULT_NOW,
   rawValues,
 } = {}) {
-  const services = createFakeServices();
+  const services = { ...createFakeServices(), crypto: createNodeCrypto() };
   services.clock.setNow(new Date(now));
   await seedServices(services, { buildState: () => state, rawValues });
   return services;

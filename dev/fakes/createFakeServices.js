@@ -1,5 +1,6 @@
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeBackButton } from './createFakeBackButton';
+import { createFakeBackupApi } from './createFakeBackupApi';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDeviceAuthentication } from './createFakeDeviceAuthentication';
@@ -8,6 +9,10 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus';
 import { createFakeNotifications } from './createFakeNotifications';
+import { createFakePermission } from './createFakePermission';
+import { createFakePhotoFiles } from './createFakePhotoFiles';
+import { createFakePhotoLibrary } from './createFakePhotoLibrary';
+import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSystemSettings } from './createFakeSystemSettings';
 import { createFakeWakeLock } from './createFakeWakeLock';
 import { createWebCrypto } from './createWebCrypto';
@@ -19,10 +24,14 @@ import { createWebCrypto } from './createWebCrypto';
 export function createFakeServices() {
   const clock = createFakeClock();
   const network = createFakeNetworkStatus();
+  const backupApi = createFakeBackupApi();
+  network.subscribe((isConnected) => backupApi.setFailure(isConnected ? null : 'offline'));
   return {
     appState: createFakeAppState(),
     backButton: createFakeBackButton(),
+    backupApi,
     billing: createFakeBilling({ clock, network }),
+    camera: createFakePermission(),
     clock,
     crypto: createWebCrypto(),
     deviceAuthentication: createFakeDeviceAuthentication(),
@@ -31,6 +40,9 @@ export function createFakeServices() {
     keyValueStorage: createFakeKeyValueStorage(),
     network,
     notifications: createFakeNotifications(),
+    photoFiles: createFakePhotoFiles(),
+    photoLibrary: createFakePhotoLibrary({ clock }),
+    secureStorage: createFakeSecureStorage(),
     systemSettings: createFakeSystemSettings(),
     wakeLock: createFakeWakeLock(),
   };

@@ -1,3 +1,4 @@
+import { SECRETS_KEY } from '../../src/store/backup/createBackupSecrets';
 import { applyWrite } from '../../src/store/persistence/createWriteQueue';
 import { planWrites } from '../../src/store/persistence/planWrites';
 import {
@@ -12,8 +13,10 @@ import { restampCollections } from '../../src/store/phaseStamping';
  * returns, stamped with their phases, and then the unparsed `rawValues` by key.
  */
 export async function seedServices(services, { buildState, rawValues = {} }) {
-  const { billing, keyValueStorage } = services;
+  const { billing, keyValueStorage, photoFiles, secureStorage } = services;
   await keyValueStorage.removeItems(await listAppKeys(keyValueStorage));
+  await photoFiles.deleteAllFiles();
+  await secureStorage.removeItem(SECRETS_KEY);
 
   const state = {
     ...INITIAL_STORED_STATE,

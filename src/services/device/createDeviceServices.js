@@ -1,6 +1,10 @@
+import { createBackupApi } from '../backup/createBackupApi';
+import { createExpoFilePart } from '../backup/createExpoFilePart';
+import { parseBackupUrl } from '../backup/parseBackupUrl';
 import { createUnavailableBilling } from '../billing';
 import { createAppState } from './createAppState';
 import { createBackButton } from './createBackButton';
+import { createCamera } from './createCamera';
 import { createCrypto } from './createCrypto';
 import { createDeviceAuthentication } from './createDeviceAuthentication';
 import { createExportFiles } from './createExportFiles';
@@ -8,17 +12,32 @@ import { createHaptics } from './createHaptics';
 import { createKeyValueStorage } from './createKeyValueStorage';
 import { createNetworkStatus } from './createNetworkStatus';
 import { createNotifications } from './createNotifications';
+import { createPhotoFiles } from './createPhotoFiles';
+import { createPhotoLibrary } from './createPhotoLibrary';
+import { createSecureStorage } from './createSecureStorage';
 import { createSystemClock } from './createSystemClock';
 import { createSystemSettings } from './createSystemSettings';
 import { createWakeLock } from './createWakeLock';
+import { NativeCameraPreview } from './NativeCameraPreview';
 import { NativeDatePicker } from './NativeDatePicker';
 
-/** Returns the `services` of a phone. Each factory documents its contract. */
-export function createDeviceServices() {
+function createHttpsBackupApi(backupUrl) {
+  const baseUrl = parseBackupUrl(backupUrl);
+  return createBackupApi({ baseUrl, fetch, createFilePart: createExpoFilePart });
+}
+
+/**
+ * Returns the `services` of a phone. Each factory documents its contract. Without `backupUrl`,
+ * `backupApi` is null and the app reports photo backup as unavailable.
+ */
+export function createDeviceServices({ backupUrl } = {}) {
   return {
     appState: createAppState(),
     backButton: createBackButton(),
+    backupApi: backupUrl ? createHttpsBackupApi(backupUrl) : null,
     billing: createUnavailableBilling(),
+    camera: createCamera(),
+    CameraPreview: NativeCameraPreview,
     clock: createSystemClock(),
     crypto: createCrypto(),
     DatePicker: NativeDatePicker,
@@ -28,6 +47,9 @@ export function createDeviceServices() {
     keyValueStorage: createKeyValueStorage(),
     network: createNetworkStatus(),
     notifications: createNotifications(),
+    photoFiles: createPhotoFiles(),
+    photoLibrary: createPhotoLibrary(),
+    secureStorage: createSecureStorage(),
     systemSettings: createSystemSettings(),
     wakeLock: createWakeLock(),
   };
