@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { test } from '../appFixture';
+
+test('onboarding and a purchase survive a reload', async ({ app, page }) => {
+  await app.loadScenario('fresh');
+  await app.pressControl('checkbox', 'I understand and accept');
+  await app.pressButton('Get started');
+  await app.pressButton('Thursday, 7 January');
+  await app.pressButton('Continue');
+  await app.pressButton('Continue');
+  await app.pressButton('Finish');
+  await app.pressButton('Subscribe yearly');
+  await expect(app.getText('Day 3')).toBeVisible();
+  await page.reload();
+  await app.pressButton('Account');
+
+  await expect(app.getText('Pro yearly, renews 9 Jan 2028')).toBeVisible();
+});
+
+test('a swipe moves the calendar to the next month', async ({ app, page }) => {
+  await app.loadScenario('free');
+  await app.openTab('Cycle');
+  await page.getByRole('button', { name: /^Saturday, 16 January/ }).hover();
+  await page.mouse.down();
+  const { x, y, height } = await page
+    .getByRole('button', { name: /^Monday, 11 January/ })
+    .boundingBox();
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(app.getText('February 2027')).toBeVisible();
+});
+
+test('the dev panel moves the clock', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('Dev panel').click();
+  await page.getByLabel('Free', { exact: true }).click();
+  await page.getByLabel('Dev panel').click();
+  await page.getByLabel('+7 days').click();
+  await page.getByLabel('Done').click();
+
+  await expect(page.getByLabel('Day 18, Luteal')).toBeVisible();
+});
