@@ -1,0 +1,27 @@
+import { RuleError } from '../RuleError';
+
+const EXPORT_AGAIN = 'Export it again and choose the new file.';
+const USE_ORIGINAL = 'Choose the file just as the app exported it, not a copy from a spreadsheet.';
+
+const MESSAGE_FORMATTERS = {
+  emptyFile: () => `This file is empty. ${EXPORT_AGAIN}`,
+  headerOnly: ({ source }) => `This ${source} file has headings but no entries. ${EXPORT_AGAIN}`,
+  unknownFormat: () =>
+    `This doesn’t look like an export from Clue, Flo, drip, Strong or Hevy. ${USE_ORIGINAL}`,
+  missingColumn: ({ source, columnName }) =>
+    `This ${source} file has no “${columnName}” column. ${USE_ORIGINAL}`,
+  zipFile: () =>
+    'This is a zip file. Unzip it in your Files app, then choose the CSV or JSON file inside. From Clue, that’s measurements.json.',
+  xlsxFile: () => `This is an Excel workbook. ${USE_ORIGINAL}`,
+  truncatedJson: () => `This file is cut short or damaged. ${EXPORT_AGAIN}`,
+  truncatedCsv: ({ line }) => `This file is cut short at line ${line}. ${EXPORT_AGAIN}`,
+  unbalancedQuote: ({ line }) =>
+    `A stray quotation mark on line ${line} makes the rows run together. ${EXPORT_AGAIN}`,
+  ambiguousDate: ({ line, value }) =>
+    `A spreadsheet seems to have rewritten the dates: “${value}” on line ${line} could mean more than one day. ${USE_ORIGINAL}`,
+};
+
+/** Returns the RuleError that refuses a whole file. `details` fill in the message of `kind`. */
+export function createImportError(kind, details) {
+  return new RuleError(kind, MESSAGE_FORMATTERS[kind](details));
+}
