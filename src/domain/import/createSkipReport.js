@@ -1,6 +1,6 @@
 import { MAX_PERIOD_LENGTH } from '../cycle/period';
 import { formatCount, formatNumber } from '../numbers';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, REPS_RANGE, WEIGHT_RANGE } from './limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, REPS_RANGE, WEIGHT_RANGE } from '../workouts/schemas';
 import { truncateText } from './truncateText';
 
 const MAX_EXAMPLE_LENGTH = 40;

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../workouts/schemas';
 import { truncateText } from './truncateText';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';

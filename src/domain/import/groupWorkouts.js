@@ -1,4 +1,5 @@
 import { addDays, toInstant } from '../dates';
+import { getActiveWorkoutName } from '../workouts/activeWorkout';
 import { createTextLimiter } from './createTextLimiter';
 import { createDateCellParser } from './parseDates';
 import { parseSet, parseUnit } from './parseSet';
@@ -79,10 +80,11 @@ function buildWorkout(group, context) {
   if (!start.hasTime) {
     report.addItem('missingTime', { line, value: startText });
   }
+  const startedAt = new Date(start.timestamp).toISOString();
   return {
-    name: textLimiter.limitName(title, line) || null,
+    name: getActiveWorkoutName({ name: textLimiter.limitName(title, line), startedAt }),
     date: start.date,
-    startedAt: new Date(start.timestamp).toISOString(),
+    startedAt,
     endedAt: new Date(getEndTimestamp(group, context)).toISOString(),
     note: textLimiter.limitNote(joinNotes(rows), line) || null,
     sets,

@@ -42,8 +42,8 @@ describe('grouping rows into workouts', () => {
     expect(getSkipCounts(result)).toEqual({ invalidDuration: 1 });
   });
 
-  it('returns null for an empty title and note', () => {
-    expect(parseRows({ 'Workout Name': '' }).workouts).toMatchObject([{ name: null, note: null }]);
+  it('names an untitled workout by its start time', () => {
+    expect(parseRows({ 'Workout Name': '' }).workouts[0].name).toBe('Evening workout');
   });
 });
 

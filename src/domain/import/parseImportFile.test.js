@@ -1,5 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseFixture, parseText, readFixture } from '../../../test/importFiles';
+import { validatePeriod } from '../cycle/periodValidation';
+import { workoutSchema } from '../workouts/schemas';
 
 const SOURCES_BY_FIXTURE = {
   'clue.cluedata': 'Clue',
@@ -10,13 +12,24 @@ const SOURCES_BY_FIXTURE = {
   'hevy-kg.csv': 'Hevy',
 };
 
+function isValidWorkout(workout) {
+  const sets = workout.sets.map((set, order) => ({ ...set, id: 'id', exerciseId: 'id', order }));
+  return workoutSchema.isValidSync({ ...workout, id: 'id', status: 'finished', sets });
+}
+
+/** Returns `valid`, `invalid` or the name of the parser's error. Throws for an invalid period. */
 function getOutcome(text) {
+  let result;
   try {
-    parseText(text);
-    return 'parsed';
+    result = parseText(text, { weightUnit: 'kg' });
   } catch (error) {
     return error.name;
   }
+  for (const [index, cycle] of result.cycles.entries()) {
+    const cycles = result.cycles.slice(0, index);
+    validatePeriod({ cycle: { ...cycle, id: 'id' }, cycles, today: '2027-01-09' });
+  }
+  return result.workouts.every(isValidWorkout) ? 'valid' : 'invalid';
 }
 
 describe('parseImportFile', () => {
@@ -54,14 +67,14 @@ describe('parseImportFile', () => {
     );
   });
 
-  it('throws only RuleErrors for files with a spliced range', () => {
+  it('returns valid records or throws a RuleError for a file with a spliced range', () => {
     const texts = fc.constantFrom(...Object.keys(SOURCES_BY_FIXTURE).map(readFixture));
     const insertions = fc.constantFrom('', '"', ',', ';', '\n', 'null', '-', '9999999999999');
     const property = fc.property(texts, fc.nat(), fc.nat(30), insertions, (...values) => {
       const [text, offset, deleteCount, insertion] = values;
       const index = offset % text.length;
       const splicedText = text.slice(0, index) + insertion + text.slice(index + deleteCount);
-      expect(['parsed', 'RuleError']).toContain(getOutcome(splicedText));
+      expect(['valid', 'RuleError']).toContain(getOutcome(splicedText));
     });
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });

@@ -1,5 +1,5 @@
 import { parseDecimal } from '../numbers';
-import { REPS_RANGE, WEIGHT_RANGE } from './limits';
+import { REPS_RANGE, WEIGHT_RANGE } from '../workouts/schemas';
 
 const UNITS_BY_LABEL = new Map([
   ['kg', 'kg'],

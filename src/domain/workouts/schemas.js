@@ -6,6 +6,8 @@ import { EQUIPMENT_LABELS, MUSCLE_GROUPS } from './exercises';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
+export const REPS_RANGE = { min: 1, max: 200 };
+export const WEIGHT_RANGE = { min: 0, max: 1000 };
 
 const idSchema = string().required();
 const nameSchema = string()
@@ -23,8 +25,8 @@ const timestampSchema = string()
 
 /** What the user enters for a set. `reps` and `weight` may be numbers or typed text. */
 export const setValuesSchema = object({
-  reps: createNumberSchema({ min: 1, max: 200, isInteger: true }),
-  weight: createNumberSchema({ min: 0, max: 1000 }),
+  reps: createNumberSchema({ ...REPS_RANGE, isInteger: true }),
+  weight: createNumberSchema(WEIGHT_RANGE),
   unit: string().oneOf(WEIGHT_UNITS).required(),
 });
 
