@@ -1,7 +1,7 @@
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates';
 import { memoizeByReference } from '../memoizeByReference';
 import { listRecordsBetween } from '../monthlyRecords';
-import { calculateSum } from '../numbers';
+import { calculateMean, calculateSum } from '../numbers';
 import { findBestResult } from './records';
 import { calculateVolume } from './volume';
 
@@ -25,6 +25,33 @@ export function listWeeklyTotals({ workouts, today, weekCount, unit }) {
       .map((workout) => getWorkoutVolumes(workout)[unit]);
     return { startDate, endDate, volume: calculateSum(volumes), workoutCount: volumes.length };
   });
+}
+
+/** Averages the completed `weeks` from the first with a workout. Returns null if there is none. */
+export function calculateWeeklyAverages(weeks) {
+  const completedWeeks = weeks.slice(0, -1);
+  const firstIndex = completedWeeks.findIndex(({ workoutCount }) => workoutCount > 0);
+  if (firstIndex === -1) {
+    return null;
+  }
+  const countedWeeks = completedWeeks.slice(firstIndex);
+  return {
+    volume: calculateMean(countedWeeks.map(({ volume }) => volume)),
+    workoutCount: calculateMean(countedWeeks.map(({ workoutCount }) => workoutCount)),
+  };
+}
+
+/**
+ * Returns the whole percentage by which the week at `index` differs from the one before. It is 0
+ * without an earlier volume, and for a decrease in the last week, which is not over yet.
+ */
+export function calculateVolumeChange(weeks, index) {
+  const previousVolume = weeks[index - 1]?.volume;
+  if (!previousVolume) {
+    return 0;
+  }
+  const percentage = Math.round((weeks[index].volume / previousVolume - 1) * 100);
+  return index === weeks.length - 1 ? Math.max(0, percentage) : percentage;
 }
 
 /**

@@ -14,3 +14,7 @@ export function convertWeight(set, unit) {
 export function calculateVolume(sets, unit) {
   return calculateSum(sets.map((set) => set.reps * convertWeight(set, unit)));
 }
+
+export function getOtherUnit(unit) {
+  return unit === 'kg' ? 'lb' : 'kg';
+}

@@ -17,9 +17,13 @@ export function formatMinutes(totalMinutes) {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-/** "47.5 kg × 10", or "10 reps" for a weight of 0. */
-export function formatSet({ weight, unit, reps }) {
-  return weight === 0 ? formatCount(reps, 'rep') : `${formatNumber(weight, 2)} ${unit} × ${reps}`;
+/** "47.5 kg × 10", "47.5 × 10" if the unit is `impliedUnit`, or "10 reps" for a weight of 0. */
+export function formatSet({ weight, unit, reps }, { impliedUnit } = {}) {
+  if (weight === 0) {
+    return formatCount(reps, 'rep');
+  }
+  const unitText = unit === impliedUnit ? '' : ` ${unit}`;
+  return `${formatNumber(weight, 2)}${unitText} × ${reps}`;
 }
 
 /** Returns the text of a row's field. A number has no thousands comma, so that it parses again. */

@@ -1,0 +1,130 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ProScreen } from '../../components/pro/ProScreen';
+import {
+  AppText,
+  Button,
+  Card,
+  Chip,
+  FormField,
+  Row,
+  StackHeader,
+  TextField,
+} from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useActions, useAppStore } from '../../context/StoreContext';
+import { EQUIPMENT_LABELS, MUSCLE_GROUPS } from '../../domain/workouts/exercises';
+import {
+  customExerciseSchema,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../../domain/workouts/schemas';
+import { useIsReadOnly } from '../../hooks/useAccessLevel';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+const MUSCLE_GROUP_OPTIONS = MUSCLE_GROUPS.map((value) => ({ value, label: value }));
+const EQUIPMENT_OPTIONS = [
+  ...Object.entries(EQUIPMENT_LABELS).map(([value, label]) => ({ value, label })),
+  { value: null, label: 'Something else' },
+];
+
+function ChipField({ label, options, value, onChange }) {
+  return (
+    <View>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+      <Row isWrapping style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+/** Edits the custom exercise `exerciseId`, or creates it from an optional `name` and `muscleGroup`. */
+export function ExerciseEditorScreen({ route }) {
+  const { exerciseId, name = '', muscleGroup } = route.params;
+  const customExercises = useAppStore((state) => state.customExercises);
+  const { haptics } = useServices();
+  const { saveCustomExercise } = useActions();
+  const isReadOnly = useIsReadOnly();
+  const runAction = useActionRunner();
+  const [storedExercise] = useState(() => customExercises.find(({ id }) => id === exerciseId));
+  const form = useForm({
+    resolver: yupResolver(customExerciseSchema),
+    defaultValues: storedExercise ?? {
+      id: exerciseId,
+      name,
+      muscleGroup: muscleGroup ?? 'Other',
+      equipment: null,
+      howTo: '',
+    },
+  });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+
+  const handleSave = form.handleSubmit(async (exercise) => {
+    if (await runAction(() => saveCustomExercise(exercise), form.setError)) {
+      haptics.playSuccess();
+      leaveScreen();
+    }
+  });
+  const header = (
+    <StackHeader
+      title={storedExercise ? 'Edit exercise' : 'New exercise'}
+      backButton="close"
+      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />}
+    />
+  );
+
+  return (
+    <ProScreen feature="train" header={header}>
+      <Card>
+        <FormField
+          form={form}
+          name="name"
+          component={TextField}
+          label="Name"
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+        />
+        <FormField
+          form={form}
+          name="muscleGroup"
+          component={ChipField}
+          label="Main muscle group"
+          options={MUSCLE_GROUP_OPTIONS}
+        />
+        <FormField
+          form={form}
+          name="equipment"
+          component={ChipField}
+          label="Equipment"
+          options={EQUIPMENT_OPTIONS}
+        />
+        <FormField
+          form={form}
+          name="howTo"
+          component={TextField}
+          label="How to"
+          placeholder="Seat height, grip, cues that help you"
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </Card>
+    </ProScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

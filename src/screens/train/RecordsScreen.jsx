@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { ProScreen } from '../../components/pro/ProScreen';
+import { ListRow, StackHeader } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useAppStore } from '../../context/StoreContext';
+import { describeExercise, listExercises } from '../../domain/workouts/exercises';
+import { listEntriesByMonth, listLoggedExerciseIds } from '../../domain/workouts/history';
+import { listExerciseRecords } from '../../domain/workouts/records';
+import { formatSet } from '../../domain/workouts/workoutFormats';
+import { ExerciseSearchList } from './components/ExerciseSearchList';
+import { METRIC_LABELS } from './metricText';
+
+function ExerciseRecordRow({ exercise, workouts }) {
+  const navigation = useNavigation();
+  const records = listExerciseRecords(exercise, listEntriesByMonth(workouts, exercise.id));
+  const record = records.find(({ metric }) => metric !== 'oneRepMax');
+  return (
+    <ListRow
+      title={exercise.name}
+      subtitle={
+        record && !exercise.isArchived
+          ? `${METRIC_LABELS[record.metric]}: ${formatSet(record.set)}`
+          : describeExercise(exercise)
+      }
+      icon={record ? 'trophy' : 'barbell'}
+      iconColor={record ? 'pro' : 'primary'}
+      hasChevron
+      onPress={() => navigation.navigate('ExerciseProgress', { exerciseId: exercise.id })}
+    />
+  );
+}
+
+/** Lists every exercise, those with logged sets first. */
+export function RecordsScreen({ navigation }) {
+  const { crypto } = useServices();
+  const customExercises = useAppStore((state) => state.customExercises);
+  const workouts = useAppStore((state) => state.workouts);
+  const loggedIds = useMemo(() => listLoggedExerciseIds(workouts), [workouts]);
+
+  return (
+    <ProScreen feature="train" header={<StackHeader title="Records" />} isScrollable={false}>
+      <ExerciseSearchList
+        exercises={listExercises(customExercises)}
+        featuredIds={loggedIds}
+        featuredTitle="Your exercises"
+        renderExercise={(exercise) => <ExerciseRecordRow exercise={exercise} workouts={workouts} />}
+        onCreate={(initialValues) =>
+          navigation.navigate('ExerciseEditor', {
+            exerciseId: crypto.createUuid(),
+            ...initialValues,
+          })
+        }
+      />
+    </ProScreen>
+  );
+}

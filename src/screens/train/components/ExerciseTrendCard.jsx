@@ -1,0 +1,77 @@
+import { useMemo, useState } from 'react';
+import { ChartCard } from '../../../components/charts/ChartCard';
+import { TrendChart } from '../../../components/charts/TrendChart';
+import { PhaseChip } from '../../../components/PhaseChip';
+import { Row, SegmentedControl } from '../../../components/ui';
+import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
+import { formatFullDate } from '../../../domain/dateFormats';
+import { addDays } from '../../../domain/dates';
+import { listTrendResults } from '../../../domain/workouts/progress';
+import { measureSet } from '../../../domain/workouts/records';
+import { formatSet } from '../../../domain/workouts/workoutFormats';
+import { useWeightUnit } from '../hooks/useWeightUnit';
+import { formatMeasurement, METRIC_LABELS } from '../metricText';
+
+// A value is a number of days before the latest entry, so no range is empty.
+const RANGE_OPTIONS = [
+  { value: 91, label: '3 months' },
+  { value: 365, label: '1 year' },
+  { value: null, label: 'All time' },
+];
+
+function describeResult({ workout, set }) {
+  const phaseText = workout.phase ? ` · ${getSpokenPhaseName(workout.phase)}` : '';
+  return `${formatSet(set)} on ${formatFullDate(workout.date)}${phaseText}`;
+}
+
+/** Charts `metric` over one or more `entries`, given newest first. */
+export function ExerciseTrendCard({ entries, metric }) {
+  const weightUnit = useWeightUnit();
+  const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
+  const [selectedSetId, setSelectedSetId] = useState(null);
+  const results = useMemo(() => {
+    const firstDate = dayCount === null ? '' : addDays(entries[0].workout.date, -dayCount);
+    return listTrendResults(
+      entries.filter(({ workout }) => workout.date >= firstDate),
+      metric,
+    );
+  }, [entries, metric, dayCount]);
+
+  const selectedResult = results.find(({ set }) => set.id === selectedSetId) ?? results.at(-1);
+  const phases = Object.keys(PHASE_STYLES).filter((phase) =>
+    results.some(({ workout }) => workout.phase === phase),
+  );
+  const points = results.map((result) => ({
+    date: result.workout.date,
+    value: measureSet(result.set, metric, weightUnit),
+    color: PHASE_STYLES[result.workout.phase]?.color ?? 'primary',
+    description: describeResult(result),
+  }));
+
+  return (
+    <>
+      <SegmentedControl
+        label="Chart range"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <ChartCard
+        label={METRIC_LABELS[metric]}
+        sentence={describeResult(selectedResult)}
+        {...formatMeasurement(selectedResult.set, metric, weightUnit)}
+      >
+        <TrendChart
+          points={points}
+          selectedIndex={results.indexOf(selectedResult)}
+          onSelect={(index) => setSelectedSetId(results[index].set.id)}
+        />
+        <Row gap="xs" isWrapping aria-hidden>
+          {phases.map((phase) => (
+            <PhaseChip key={phase} phase={phase} />
+          ))}
+        </Row>
+      </ChartCard>
+    </>
+  );
+}

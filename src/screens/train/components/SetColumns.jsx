@@ -1,0 +1,27 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Row } from '../../../components/ui';
+import { sizes } from '../../../constants/layout';
+import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
+
+/** Aligns one line of the set table. Large text omits `previous`, which the placeholders repeat. */
+export function SetColumns({ number, previous, weight, reps, checkbox }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row style={styles.row}>
+      <View style={styles.number}>{number}</View>
+      {fontScale <= GRAPHIC_MAX_FONT_SCALE && <View style={styles.previous}>{previous}</View>}
+      <View style={styles.weight}>{weight}</View>
+      <View style={styles.reps}>{reps}</View>
+      <View style={styles.checkbox}>{checkbox}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+  number: { width: sizes.touchTarget, marginHorizontal: -6 },
+  previous: { flex: 7 },
+  weight: { flex: 6 },
+  reps: { flex: 5 },
+  checkbox: { width: sizes.touchTarget },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  DateField,
+  FormField,
+  NumberField,
+  Row,
+  TextField,
+  TimeField,
+} from '../../../components/ui';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../domain/workouts/schemas';
+import { useToday } from '../../../hooks/useToday';
+
+/** The fields of `workoutDetailsSchema`. */
+export function WorkoutDetailsFields({ form }) {
+  const today = useToday();
+  return (
+    <Card>
+      <FormField
+        form={form}
+        name="name"
+        component={TextField}
+        label="Workout name"
+        maxLength={MAX_NAME_LENGTH}
+        nextName="durationMinutes"
+      />
+      <FormField form={form} name="date" component={DateField} label="Date" today={today} />
+      <Row gap="md" style={styles.row}>
+        <FormField
+          form={form}
+          name="startTime"
+          component={TimeField}
+          label="Start"
+          style={styles.field}
+        />
+        <FormField
+          form={form}
+          name="durationMinutes"
+          component={NumberField}
+          label="Duration"
+          unit="min"
+          isInteger
+          maxLength={4}
+          nextName="note"
+          style={styles.field}
+        />
+      </Row>
+      <FormField
+        form={form}
+        name="note"
+        component={TextField}
+        label="Note"
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  field: { flex: 1 },
+});

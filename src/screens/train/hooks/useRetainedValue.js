@@ -1,0 +1,10 @@
+import { useState } from 'react';
+
+/** Returns the last non-null `value`, so that a screen keeps its content while it slides away. */
+export function useRetainedValue(value) {
+  const [retainedValue, setRetainedValue] = useState(value);
+  if (value !== null && value !== retainedValue) {
+    setRetainedValue(value);
+  }
+  return value ?? retainedValue;
+}
