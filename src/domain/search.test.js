@@ -7,6 +7,11 @@ const search = createNameSearch([
   { name: 'Banana bread' },
   { name: 'Banana' },
   { name: 'Crème fraîche' },
+  { name: 'Za’atar' },
+  { name: 'Zaatar bread' },
+  { name: 'Cherry tomato' },
+  { name: 'Cherries' },
+  { name: 'Dried fig' },
   { name: 'Courgette', aliases: ['zucchini'] },
 ]);
 
@@ -21,12 +26,20 @@ describe('createNameSearch', () => {
 
   it.each([
     ['a misspelling', 'bananna', 'Banana'],
+    ['swapped letters', 'braed', 'Banana bread'],
+    ['the end of a word', 'plant', 'Eggplant'],
+    ['a singular', 'cherry', 'Cherries'],
     ['a plural', 'eggs', 'Egg'],
     ['words in another order', 'egg fried', 'Fried egg'],
     ['an alias', 'Zucchini', 'Courgette'],
     ['text without accents', 'creme', 'Crème fraîche'],
+    ['text without its apostrophe', 'zaatar', 'Za’atar'],
   ])('matches %s', (_description, query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  it('does not treat a known word as a misspelling of another', () => {
+    expect(searchNames('fried')).toEqual(['Fried egg']);
   });
 
   it('returns nothing if one query word matches no name', () => {
@@ -34,6 +47,6 @@ describe('createNameSearch', () => {
   });
 
   it('returns every item for a blank query', () => {
-    expect(searchNames(' ')).toHaveLength(7);
+    expect(searchNames(' ')).toHaveLength(12);
   });
 });
