@@ -1,1 +1,3 @@
-export const eatRoutes = [];
+import { MealEditorScreen } from './MealEditorScreen';
+
+export const eatRoutes = [{ name: 'MealEditor', component: MealEditorScreen, isModal: true }];

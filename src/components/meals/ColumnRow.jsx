@@ -1,0 +1,20 @@
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Row } from '../ui';
+
+/** Equal columns that wrap below `minColumnWidth`, which grows with the system's text size. */
+export function ColumnRow({ minColumnWidth, children }) {
+  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  return (
+    <Row gap="md" isWrapping style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={[styles.column, { flexBasis }]}>{child}</View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  column: { flexGrow: 1 },
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { buildCycle } from '../../../test/builders';
+import { openEatTab, readStoredMeals } from '../../../test/mealFlows';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pickDate,
+  pressButton,
+  renderApp,
+} from '../../../test/renderApp';
+
+describe('Eat day view', () => {
+  it('shows the day pressed in the week strip', async () => {
+    await openEatTab({ meals: [{ date: '2027-01-06', name: 'Lentil soup' }] });
+    await pressButton('Wednesday, 6 January, 1 meal');
+
+    expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
+  });
+
+  it('moves back by a week', async () => {
+    await openEatTab();
+    await pressButton('Previous week');
+
+    expect(screen.getByLabelText('Saturday, 2 January, 0 meals')).toBeSelected();
+  });
+
+  it('stops at today when the next week’s day is in the future', async () => {
+    await openEatTab();
+    await pressButton('Choose a day');
+    await pickDate('2027-01-03');
+    await pressButton('Next week');
+
+    expect(screen.getByLabelText('Saturday, 9 January, 0 meals')).toBeSelected();
+    expect(screen.getByLabelText('Sunday, 10 January, 0 meals')).toBeDisabled();
+  });
+
+  it('dates a new meal on the selected day, with that day’s phase', async () => {
+    const services = await openEatTab();
+    await pressButton('Previous week');
+    await pressButton('Add meal');
+    await fillField('Name', 'Black coffee');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      { date: '2027-01-02', phase: 'menstrual' },
+    ]);
+    expect(screen.getByText('Black coffee')).toBeOnTheScreen();
+  });
+
+  it('moves to the new day at midnight', async () => {
+    await openEatTab({ meals: [{ date: '2027-01-09' }], now: '2027-01-09T23:59:50' });
+    await advanceTime(20_000);
+
+    expect(screen.getByLabelText('Sunday, 10 January, 0 meals')).toBeSelected();
+    await openTab('Today');
+    expect(screen.getByText('0 kcal')).toBeOnTheScreen();
+  });
+
+  it('opens today from the Today card after another day was selected', async () => {
+    await openEatTab();
+    await pressButton('Previous week');
+    await openTab('Today');
+    await pressButton(/Today’s meals/);
+
+    expect(screen.getByLabelText('Saturday, 9 January, 0 meals')).toBeSelected();
+  });
+
+  it('states a passed target without an alert', async () => {
+    await openEatTab({ meals: [{ calories: 2120, caloriesOverridden: true }] });
+
+    expect(screen.getByLabelText('120 kcal above')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('shows a target edited through its link', async () => {
+    await openEatTab();
+    await pressButton('Edit targets');
+    await fillField('Calories', '2200');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Calories: 0 of 2,200 kcal')).toBeOnTheScreen();
+  });
+
+  it('offers a free user Pro instead of Add meal', async () => {
+    await renderApp();
+    await openTab('Eat');
+
+    expect(screen.getByRole('button', { name: 'See Pro plans' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add meal' })).toBeNull();
+  });
+});
+
+describe('Inspiration', () => {
+  it('logs an idea on the selected day', async () => {
+    const services = await openEatTab();
+    await pressButton(/^Friday, 8 January/);
+    await pressButton('Log this: Apple bircher oats');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      { name: 'Apple bircher oats', type: 'breakfast', date: '2027-01-08', time: '08:00' },
+    ]);
+  });
+
+  it('pre-fills the form from a recipe', async () => {
+    await openEatTab({ cycles: [buildCycle('2027-01-08', null)] });
+    await pressButton(/^Apricot and almond porridge/);
+    expect(screen.getByText('50 g porridge oats')).toBeOnTheScreen();
+    await pressButton('Log this');
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('23');
+    expect(screen.getByText('574 kcal')).toBeOnTheScreen();
+  });
+
+  it('filters the ideas by type and diet', async () => {
+    await openEatTab();
+    await pressButton('Dinner');
+    await pressButton('Vegetarian');
+
+    expect(screen.getAllByLabelText(/^Log this/)).toHaveLength(2);
+    expect(screen.getByText('Sticky teriyaki tempeh')).toBeOnTheScreen();
+  });
+
+  it('explains the list when no period is logged', async () => {
+    await openEatTab({ cycles: [] });
+
+    expect(screen.getByText(/^Ideas from every phase/)).toBeOnTheScreen();
+  });
+});

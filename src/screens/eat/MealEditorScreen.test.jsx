@@ -1,0 +1,226 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fillFields, openEatTab, readStoredMeals } from '../../../test/mealFlows';
+import {
+  advanceTime,
+  fillField,
+  pickDate,
+  pickTime,
+  pressButton,
+  pressControl,
+} from '../../../test/renderApp';
+
+const PORRIDGE = { date: '2027-01-08', time: '07:30', type: 'breakfast', name: 'Porridge' };
+
+async function openNewMeal(options) {
+  const services = await openEatTab(options);
+  await pressButton('Add meal');
+  return services;
+}
+
+async function addFood(name) {
+  await fillField('Search foods', name);
+  await pressButton(`Add ${name}`);
+}
+
+describe('Meal form', () => {
+  it.each(['501', '-5'])(
+    'keeps %s g in its field with a message, and saves nothing',
+    async (text) => {
+      const services = await openNewMeal();
+      await fillFields({ Name: 'Steak', Protein: text });
+      await pressButton('Save');
+
+      expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 500.');
+      expect(screen.getByLabelText('Protein')).toHaveDisplayValue(text);
+      expect(await readStoredMeals(services)).toEqual([]);
+    },
+  );
+
+  it('keeps overridden calories when the grams change', async () => {
+    const services = await openNewMeal();
+    await pressButton('Enter my own');
+    await fillFields({ Name: 'Soup', Calories: '410', Protein: '12' });
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      { calories: 410, caloriesOverridden: true },
+    ]);
+  });
+
+  it('resets a stored override', async () => {
+    const services = await openEatTab({ meals: [{ calories: 410, caloriesOverridden: true }] });
+    await pressButton(/^Chicken wrap/);
+    await pressButton('Work out from macros');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      { calories: 370, caloriesOverridden: false },
+    ]);
+  });
+
+  it('suggests the type from a picked time', async () => {
+    await openNewMeal();
+    await pressButton('Time: 12:00');
+    await pickTime('07:45');
+
+    expect(screen.getByRole('radio', { name: 'Breakfast' })).toBeChecked();
+  });
+
+  it('keeps a chosen type when the time changes', async () => {
+    await openNewMeal();
+    await pressControl('radio', 'Snack');
+    await pressButton('Time: 12:00');
+    await pickTime('07:45');
+
+    expect(screen.getByRole('radio', { name: 'Snack' })).toBeChecked();
+  });
+
+  it('suggests the time from the type on a past day', async () => {
+    await openNewMeal();
+    await pressButton('Date: Today');
+    await pickDate('2027-01-08');
+    await pressControl('radio', 'Dinner');
+
+    expect(screen.getByLabelText('Time: 19:00')).toBeOnTheScreen();
+  });
+
+  it('saves one record on a double tap', async () => {
+    const services = await openNewMeal();
+    await fillField('Name', 'Tea');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime();
+
+    expect(await readStoredMeals(services)).toHaveLength(1);
+  });
+
+  it('asks before discarding an added food', async () => {
+    await openNewMeal();
+    await addFood('Banana');
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted meal with Undo', async () => {
+    await openEatTab({ meals: [{ name: 'Lentil soup' }] });
+    await pressButton(/^Lentil soup/);
+    await pressButton('Delete meal');
+    expect(screen.queryByText('Lentil soup')).toBeNull();
+    await pressButton('Undo');
+
+    expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
+  });
+});
+
+describe('Log again', () => {
+  it('repeats yesterday’s breakfast in three taps', async () => {
+    const services = await openEatTab({ meals: [PORRIDGE], now: '2027-01-09T08:05' });
+    await pressButton('Add meal');
+    await pressButton('Porridge');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      PORRIDGE,
+      { name: 'Porridge', date: '2027-01-09', time: '08:05', calories: 370 },
+    ]);
+  });
+
+  it('copies an opened meal to today', async () => {
+    const services = await openEatTab({ meals: [PORRIDGE] });
+    await pressButton(/^Friday, 8 January/);
+    await pressButton(/^Porridge/);
+    await pressButton('Log again today');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      PORRIDGE,
+      { name: 'Porridge', date: '2027-01-09' },
+    ]);
+  });
+
+  it('fills the form from a meal found by search', async () => {
+    await openNewMeal({ meals: [PORRIDGE] });
+    await fillField('Search foods', 'poridge');
+    await pressButton(/^Porridge, Breakfast, 8 Jan/);
+
+    expect(screen.getByText('370 kcal')).toBeOnTheScreen();
+  });
+});
+
+describe('Food search', () => {
+  it('fills the name and grams from the added foods', async () => {
+    const services = await openNewMeal();
+    await addFood('Almonds');
+    await addFood('Almond butter');
+    await pressButton('Save');
+
+    expect(await readStoredMeals(services)).toMatchObject([
+      { name: 'Almonds and almond butter', proteinG: 9.3, carbsG: 9, fatG: 22.7 },
+    ]);
+  });
+
+  it('keeps a typed name', async () => {
+    await openNewMeal();
+    await fillField('Name', 'Desk snack');
+    await addFood('Almonds');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk snack');
+  });
+
+  it('adds a typed weight', async () => {
+    await openNewMeal();
+    await fillField('Search foods', 'almonds');
+    await pressButton(/^Almonds:/);
+    await fillField('Weight', '200');
+    await pressButton('Add to meal');
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('42.9');
+  });
+
+  it('refuses a weight of 0 at its field', async () => {
+    await openNewMeal();
+    await fillField('Search foods', 'almonds');
+    await pressButton(/^Almonds:/);
+    await fillField('Weight', '0');
+    await pressButton('Add to meal');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 1 to 2000.');
+  });
+
+  it('changes the amount of an added food by half a portion', async () => {
+    await openNewMeal();
+    await addFood('Almonds');
+    await pressButton(/^Almonds:/);
+    await pressButton('Increase portions');
+    await pressButton('Update amount');
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('9');
+  });
+
+  it('subtracts a removed food from edited grams', async () => {
+    await openNewMeal();
+    await addFood('Almonds');
+    await fillField('Protein', '10');
+    await pressButton('Remove Almonds');
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('4');
+  });
+
+  it('uses a query without results as the name', async () => {
+    await openNewMeal();
+    await fillField('Search foods', 'Bibimbap');
+    await pressButton('Enter it myself');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bibimbap');
+  });
+
+  it('returns to the typed values on the system back button', async () => {
+    const services = await openNewMeal();
+    await fillFields({ Protein: '12', 'Search foods': 'egg' });
+    await act(async () => services.backButton.pressBack());
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('12');
+  });
+});

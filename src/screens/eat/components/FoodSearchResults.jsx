@@ -1,0 +1,109 @@
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { AppText, EmptyState, ListGroup } from '../../../components/ui';
+import { useServices } from '../../../context/ServicesContext';
+import { useAppStore } from '../../../context/StoreContext';
+import { formatShortDate } from '../../../domain/dateFormats';
+import { createServing, findMatchingFoods } from '../../../domain/meals/foods';
+import { searchMealHistory } from '../../../domain/meals/mealHistory';
+import { MealRow } from './MealRow';
+import { ServingRow } from './ServingRow';
+import { ServingSheet } from './ServingSheet';
+
+const MAX_FOOD_COUNT = 20;
+const MAX_MEAL_COUNT = 5;
+const FOOD_COUNT_ABOVE_MEALS = 4;
+
+function ResultGroup({ title, children }) {
+  if (children.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <AppText variant="overline" color="muted" role="heading">
+        {title}
+      </AppText>
+      <ListGroup>{children}</ListGroup>
+    </>
+  );
+}
+
+/** The foods that match `query` and, if `onSelectMeal` is given, the user's own meals. */
+export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterManually, onClose }) {
+  const { backButton } = useServices();
+  const meals = useAppStore((state) => state.meals);
+  const [openServing, setOpenServing] = useState(null);
+  const deferredQuery = useDeferredValue(query);
+  const includesMeals = Boolean(onSelectMeal);
+  const servings = useMemo(
+    () => findMatchingFoods(deferredQuery).slice(0, MAX_FOOD_COUNT).map(createServing),
+    [deferredQuery],
+  );
+  const loggedMeals = useMemo(
+    () => (includesMeals ? searchMealHistory(meals, deferredQuery).slice(0, MAX_MEAL_COUNT) : []),
+    [includesMeals, meals, deferredQuery],
+  );
+
+  const handleBackPress = useEffectEvent(onClose);
+  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
+
+  if (servings.length === 0 && loggedMeals.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No foods found"
+        message="Try the name of one food, or enter the figures from the packet."
+        action={{ label: 'Enter it myself', variant: 'secondary', onPress: onEnterManually }}
+      />
+    );
+  }
+
+  function renderServing(serving) {
+    return (
+      <ServingRow
+        key={serving.food.usdaId}
+        serving={serving}
+        onPress={() => setOpenServing(serving)}
+        action={{
+          icon: 'add',
+          label: `Add ${serving.food.name}`,
+          onPress: () => onAddServing(serving),
+        }}
+      />
+    );
+  }
+
+  const leadingFoodCount = loggedMeals.length > 0 ? FOOD_COUNT_ABOVE_MEALS : MAX_FOOD_COUNT;
+
+  return (
+    <>
+      <ResultGroup title="Foods · USDA data">
+        {servings.slice(0, leadingFoodCount).map(renderServing)}
+      </ResultGroup>
+      <ResultGroup title="Your meals">
+        {loggedMeals.map((meal) => (
+          <MealRow
+            key={meal.id}
+            meal={meal}
+            caption={formatShortDate(meal.date)}
+            onPress={() => onSelectMeal(meal)}
+          />
+        ))}
+      </ResultGroup>
+      <ResultGroup title="More foods">
+        {servings.slice(leadingFoodCount).map(renderServing)}
+      </ResultGroup>
+      <AppText variant="small" color="muted" align="center">
+        Food figures are typical values from the U.S. Department of Agriculture (USDA), FoodData
+        Central.
+      </AppText>
+      {openServing && (
+        <ServingSheet
+          serving={openServing}
+          submitLabel="Add to meal"
+          onSubmit={onAddServing}
+          onClose={() => setOpenServing(null)}
+        />
+      )}
+    </>
+  );
+}
