@@ -10,9 +10,11 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { fontAssets } from './constants/typography';
 import { ServicesContext } from './context/ServicesContext';
 import { StoreContext } from './context/StoreContext';
+import { AppLockGate } from './navigation/AppLockGate';
 import { AppShell } from './navigation/AppShell';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { createAppStore } from './store/createAppStore';
+import { startAppLockMonitor } from './store/monitors/appLockMonitor';
 import { startMonitors } from './store/monitors/startMonitors';
 
 SplashScreen.preventAutoHideAsync();
@@ -23,11 +25,20 @@ export function App({ services }) {
   const isHydrated = useStore(appStore.store, (state) => state.isHydrated);
   const hydrationFailure = useStore(appStore.store, (state) => state.hydrationFailure);
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
-  const isReady = Boolean((areFontsLoaded || fontError) && (isHydrated || hydrationFailure));
+  const [hasReadStorage, setHasReadStorage] = useState(false);
+  const isReady = Boolean(areFontsLoaded || fontError) && hasReadStorage;
 
   useEffect(() => {
-    appStore.actions.hydrateStore();
+    async function readStorage() {
+      await appStore.actions.hydrateStore();
+      await appStore.actions.recoverAppLockSetting();
+      setHasReadStorage(true);
+    }
+    readStorage();
   }, [appStore]);
+
+  // Unlike the other monitors, this one also runs when hydration has failed.
+  useEffect(() => (isReady ? startAppLockMonitor(appStore) : undefined), [appStore, isReady]);
 
   useEffect(() => (isHydrated ? startMonitors(appStore) : undefined), [appStore, isHydrated]);
 
@@ -46,9 +57,11 @@ export function App({ services }) {
         <ServicesContext value={services}>
           <StoreContext value={appStore}>
             <StatusBar style="auto" />
-            <ErrorBoundary>
-              {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
-            </ErrorBoundary>
+            <AppLockGate>
+              <ErrorBoundary>
+                {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
+              </ErrorBoundary>
+            </AppLockGate>
           </StoreContext>
         </ServicesContext>
       </SafeAreaProvider>

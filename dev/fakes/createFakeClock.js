@@ -3,6 +3,7 @@ export function createFakeClock() {
   let offsetMs = 0;
   return {
     getNow: () => new Date(Date.now() + offsetMs),
+    getMonotonicMs: () => performance.now(),
     getOffsetMs: () => offsetMs,
     setOffsetMs(value) {
       offsetMs = value;

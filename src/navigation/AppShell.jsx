@@ -1,5 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { PortalHost, PortalProvider } from '../components/ui/Portal';
 import { ScreenNoticeContext } from '../components/ui/Screen';
 import { WriteFailureBanner } from '../components/WriteFailureBanner';
@@ -9,6 +13,7 @@ import { SnackbarProvider } from '../context/SnackbarContext';
 import { useAppStore } from '../context/StoreContext';
 import { usePalette } from '../hooks/usePalette';
 import { RootStack } from './RootStack';
+import { useReminderNavigation } from './useReminderNavigation';
 
 function buildNavigationTheme(palette) {
   return {
@@ -23,9 +28,16 @@ export function AppShell() {
   const palette = usePalette();
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const hasWriteFailed = useAppStore((state) => state.hasWriteFailed);
+  const navigationRef = useNavigationContainerRef();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useReminderNavigation(navigationRef, isNavigationReady);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsNavigationReady(true)}
+    >
       <ScreenNoticeContext value={hasWriteFailed ? <WriteFailureBanner /> : null}>
         <SnackbarProvider>
           <PortalProvider>

@@ -23,6 +23,9 @@ export function createAppStore(services) {
     hasWriteFailed: false,
     today: toLocalDate(services.clock.getNow()),
     entitlementStatus: 'none',
+    isUnlocked: false,
+    isAuthenticating: false,
+    isPasscodeMissing: false,
   };
 
   const store = createStore(

@@ -1,7 +1,10 @@
+import appConfig from '../../../app.json';
 import { AppText, ListGroup, ListRow, Screen, StackHeader } from '../../components/ui';
 import { GalleryRow } from './components/GalleryRow';
-import { PhotoBackupRow } from './components/PhotoBackupRow';
+import { RemindersRow } from './components/RemindersRow';
 import { SubscriptionRows } from './components/SubscriptionRows';
+import { TitledGroup } from './components/TitledGroup';
+import { YourDataGroup } from './components/YourDataGroup';
 
 export function AccountScreen({ navigation }) {
   return (
@@ -15,11 +18,28 @@ export function AccountScreen({ navigation }) {
           hasChevron
           onPress={() => navigation.navigate('Profile')}
         />
+        <RemindersRow />
         <GalleryRow />
-        <PhotoBackupRow />
       </ListGroup>
+      <YourDataGroup />
+      <TitledGroup title="Phasewell">
+        <ListRow
+          icon="shield-checkmark"
+          title="Privacy"
+          subtitle="What’s stored, and where"
+          hasChevron
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="information-circle"
+          title="About and credits"
+          subtitle={`Version ${appConfig.expo.version}`}
+          hasChevron
+          onPress={() => navigation.navigate('About')}
+        />
+      </TitledGroup>
       <AppText variant="caption" color="muted" align="center">
-        General wellness support only, not medical advice, diagnosis or treatment.
+        General wellness support only,{'\n'}not medical advice, diagnosis or treatment.
       </AppText>
     </Screen>
   );

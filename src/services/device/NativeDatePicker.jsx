@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { BottomSheet, Button } from '../../components/ui';
 import { usePalette } from '../../hooks/usePalette';
 
@@ -20,6 +20,16 @@ function AndroidDatePicker({ mode, value, minimumDate, maximumDate, onConfirm, o
   useEffect(() => {
     openDialog();
   }, []);
+
+  // The dialog is a native window, which would stay above the app lock after a return to the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        DateTimePickerAndroid.dismiss(mode);
+      }
+    });
+    return () => subscription.remove();
+  }, [mode]);
 
   return null;
 }

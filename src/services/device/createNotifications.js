@@ -32,6 +32,17 @@ function buildTrigger({ channelId, fireAt, dailyTime }) {
   return { type: DAILY, channelId, hour, minute };
 }
 
+// In the foreground the app announces the end of a rest itself.
+async function getForegroundBehavior({ request }) {
+  const isShown = request.identifier !== 'restTimer';
+  return {
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
+    shouldSetBadge: false,
+  };
+}
+
 /**
  * Local notifications. A permission is `granted`, `undetermined` or `denied`.
  *
@@ -44,6 +55,8 @@ function buildTrigger({ channelId, fireAt, dailyTime }) {
  * @property {string} [dailyTime] `HH:mm`; fires every day.
  */
 export function createNotifications() {
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+
   return {
     async getPermission() {
       return toPermission(await Notifications.getPermissionsAsync());
@@ -67,5 +80,29 @@ export function createNotifications() {
     },
 
     cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+    /** Cancels every scheduled notification and dismisses every delivered one. */
+    async clearNotifications() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
+    /**
+     * Calls `listener(id)` once for each tapped notification, starting with the one that launched
+     * the app. Returns a function that unsubscribes.
+     */
+    subscribeToTaps(listener) {
+      function handleResponse(response) {
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.identifier);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) {
+        handleResponse(launchResponse);
+      }
+      return () => subscription.remove();
+    },
   };
 }

@@ -1,8 +1,10 @@
+import { createAppLockActions } from './appLockActions';
 import { createCycleActions } from './cycleActions';
 import { createJournalActions } from './journalActions';
 import { createMealActions } from './mealActions';
 import { createPhotoActions } from './photoActions';
 import { createProfileActions } from './profileActions';
+import { createReminderActions } from './reminderActions';
 import { createStorageActions } from './storageActions';
 import { createSubscriptionActions } from './subscriptionActions';
 import { createWorkoutActions } from './workoutActions';
@@ -12,6 +14,8 @@ export function createActions(context) {
   return {
     ...createStorageActions(context),
     ...createProfileActions(context),
+    ...createReminderActions(context),
+    ...createAppLockActions(context),
     ...createSubscriptionActions(context),
     ...createCycleActions(context),
     ...createWorkoutActions(context),

@@ -22,6 +22,7 @@ export const STORED_FIELDS = {
   profile: { initialValue: DEFAULT_PROFILE, isValid: isObject },
   entitlement: { initialValue: null, isValid: isObject },
   isAppLockEnabled: { initialValue: false, isValid: isBoolean },
+  periodReminder: { initialValue: null, isValid: isObject },
   customExercises: { initialValue: [], isValid: isRecordList },
   routines: { initialValue: [], isValid: isRecordList },
   workouts: { initialValue: {}, isValid: isRecordList, isMonthly: true },

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../../components/ui';
+import { useAppStore } from '../../../context/StoreContext';
+import { isJournalReminderActive } from '../../../domain/reminders';
+import { selectAccessLevel } from '../../../store/access';
+
+function describeReminders(state) {
+  const { remindersPeriod, reminderTime } = state.profile;
+  const isJournalOn = isJournalReminderActive(state.profile, selectAccessLevel(state));
+  if (remindersPeriod) {
+    return `${isJournalOn ? 'Period due and journal' : 'Period due'}, ${reminderTime}`;
+  }
+  return isJournalOn ? `Journal, ${reminderTime}` : 'Off';
+}
+
+export function RemindersRow() {
+  const navigation = useNavigation();
+  const statusText = useAppStore(describeReminders);
+
+  return (
+    <ListRow
+      icon="notifications"
+      title="Reminders"
+      subtitle={statusText}
+      hasChevron
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
+}
