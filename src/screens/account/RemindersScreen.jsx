@@ -102,7 +102,7 @@ export function RemindersScreen({ navigation }) {
       </Card>
       <TitledGroup
         title="On your lock screen"
-        footnote="Reminders never mention periods or phases, so they give nothing away."
+        footnote="Reminders never mention periods or phases."
       >
         {[PERIOD_NOTIFICATION, JOURNAL_NOTIFICATION].map(({ id, title, body }) => (
           <ListRow
