@@ -9,7 +9,7 @@ const LAYOUT_DELAY_MS = 250;
 const DEV_CONTROLS_STYLE =
   '[aria-label="Dev panel"], .__expo_fast_refresh { display: none !important }';
 
-async function createAppDriver(page) {
+export async function createAppDriver(page) {
   const devTools = await page.context().newCDPSession(page);
 
   async function emulatePhone({ width, height, insets }) {

@@ -9,5 +9,5 @@ export function FakeCameraPreview({ ref, position }) {
     [position],
   );
   useImperativeHandle(ref, () => ({ capturePhoto: async () => uri }));
-  return <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
+  return <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 
 /**
- * Fills its parent with the view of the `front` or `back` camera, or with nothing if the phone has
+ * Shows the uncropped view of the `front` or `back` camera, or nothing if the phone has
  * none. `ref.capturePhoto()` resolves to the URI of a temporary JPEG, which the caller deletes.
  */
 export function NativeCameraPreview({ ref, position, isActive, onError }) {
@@ -25,7 +25,7 @@ export function NativeCameraPreview({ ref, position, isActive, onError }) {
       device={device}
       isActive={isActive}
       outputs={[photoOutput]}
-      resizeMode="cover"
+      resizeMode="contain"
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,0 +1,94 @@
+import { useBackupSummary } from '../../components/photos/useBackupSummary';
+import {
+  Banner,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionTitle,
+  StackHeader,
+  SwitchRow,
+} from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useAppStore } from '../../context/StoreContext';
+import { useIsReadOnly } from '../../hooks/useAccessLevel';
+import { BackupProgressCard } from './components/BackupProgressCard';
+import { BackupUnavailable } from './components/BackupUnavailable';
+import { FailedUploadsBanner } from './components/FailedUploadsBanner';
+import { RecoveryCodeCard } from './components/RecoveryCodeCard';
+import { useBackupSwitch } from './useBackupSwitch';
+
+const PRIVACY_ROWS = [
+  {
+    icon: 'lock-closed',
+    title: 'The image, encrypted',
+    subtitle: 'Only your recovery code unlocks it. We can’t see it.',
+  },
+  {
+    icon: 'eye',
+    title: 'Its date, phase and album',
+    subtitle: 'Our server can read these. They aren’t linked to a name or an account.',
+  },
+  {
+    icon: 'phone-portrait',
+    title: 'Not your notes',
+    subtitle: 'Notes and all your other records stay here. Export data takes them to a new phone.',
+  },
+];
+
+/** Open at every access level, because turning backup off and restoring are. */
+export function PhotoBackupScreen({ navigation }) {
+  const { backupApi } = useServices();
+  const isBackupOn = useAppStore((state) => state.profile.photoBackup);
+  const hasPreviousBackup = useAppStore((state) => state.hasPreviousBackup);
+  const isProRequired = useIsReadOnly() && !isBackupOn;
+  const summary = useBackupSummary();
+  const requestBackupChange = useBackupSwitch();
+  const header = <StackHeader title="Photo backup" />;
+
+  if (!backupApi) {
+    return (
+      <Screen header={header}>
+        <BackupUnavailable />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {isProRequired && (
+        <Banner
+          tone="pro"
+          message="Backup is part of Pro. Restoring is always free."
+          action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}
+        />
+      )}
+      <ListGroup>
+        <SwitchRow
+          icon="cloud-upload"
+          iconColor="follicular"
+          title="Back up photos"
+          subtitle={summary}
+          value={isBackupOn}
+          isDisabled={isProRequired}
+          onChange={requestBackupChange}
+        />
+        <ListRow
+          icon="cloud-download"
+          iconColor="follicular"
+          title="Restore photos"
+          subtitle={hasPreviousBackup ? 'An earlier backup was found' : 'With a recovery code'}
+          hasChevron
+          onPress={() => navigation.navigate('PhotoRestore')}
+        />
+      </ListGroup>
+      <FailedUploadsBanner />
+      {isBackupOn && <BackupProgressCard />}
+      <RecoveryCodeCard />
+      <SectionTitle title="What backup sends" />
+      <ListGroup>
+        {PRIVACY_ROWS.map((row) => (
+          <ListRow key={row.title} {...row} />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}

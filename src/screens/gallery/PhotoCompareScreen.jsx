@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui';
+import { spacing } from '../../constants/layout';
+import { useAppStore } from '../../context/StoreContext';
+import { findRecord } from '../../domain/monthlyRecords';
+import {
+  formatTimeBetween,
+  hasSamePhase,
+  listViewablePhotos,
+  suggestComparison,
+} from '../../domain/photos/comparison';
+import { ComparePane } from './components/ComparePane';
+import { Filmstrip } from './components/Filmstrip';
+import { StageChip } from './components/StageChip';
+import { StageScreen } from './components/StageScreen';
+
+const SIDE_NAMES = ['left', 'right'];
+
+function createInitialPair(photos, photoId) {
+  const photo = findRecord(photos, photoId);
+  const suggestion = suggestComparison(photos, photo);
+  return suggestion.takenAt > photo.takenAt ? [photo, suggestion] : [suggestion, photo];
+}
+
+function describeMatch(left, right) {
+  if (hasSamePhase(left, right)) {
+    return left.album === right.album
+      ? 'Same album and phase, so like with like.'
+      : 'Same phase, different albums.';
+  }
+  return 'Bodies change across a cycle, so photos from the same phase compare best.';
+}
+
+/** Opens on the photo `photoId` and a suggested one. At least two photos must have a file. */
+export function PhotoCompareScreen({ route }) {
+  const { photoId } = route.params;
+  const photos = useAppStore((state) => state.photos);
+  const [pair, setPair] = useState(() => createInitialPair(photos, photoId));
+  const [selectedIndex, setSelectedIndex] = useState(pair.findIndex(({ id }) => id !== photoId));
+  const [left, right] = pair;
+
+  function swapPhotos() {
+    setPair([right, left]);
+  }
+
+  function selectPhoto(photo) {
+    if (photo.id === pair[1 - selectedIndex].id) {
+      swapPhotos();
+    } else {
+      setPair(selectedIndex === 0 ? [photo, right] : [left, photo]);
+    }
+  }
+
+  return (
+    <StageScreen
+      title="Compare"
+      actions={<StageChip icon="swap-horizontal" label="Swap" onPress={swapPhotos} />}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View accessible aria-live="polite" style={styles.text}>
+          <AppText variant="section" color="onStage" align="center">
+            {formatTimeBetween(left.takenAt, right.takenAt)}
+          </AppText>
+          <AppText variant="caption" color="onStage" align="center" style={styles.secondary}>
+            {describeMatch(left, right)}
+          </AppText>
+        </View>
+        <View style={styles.panes}>
+          {SIDE_NAMES.map((sideName, index) => (
+            <ComparePane
+              key={sideName}
+              photo={pair[index]}
+              sideName={sideName}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <AppText variant="caption" color="onStage" style={[styles.text, styles.secondary]}>
+        {`Choose the ${SIDE_NAMES[selectedIndex]} photo, or tap the other side.`}
+      </AppText>
+      <Filmstrip
+        photos={listViewablePhotos(photos)}
+        selectedId={pair[selectedIndex].id}
+        onSelect={selectPhoto}
+      />
+    </StageScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm, gap: spacing.xl },
+  panes: { flexDirection: 'row', gap: 2 },
+  text: { paddingHorizontal: spacing.lg, gap: spacing.xs },
+  secondary: { opacity: 0.72 },
+});

@@ -1,0 +1,89 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ProScreen } from '../../components/pro/ProScreen';
+import { Button, Card, DateField, FormField, StackHeader, TextField } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import { useActions, useAppStore } from '../../context/StoreContext';
+import { getEarlierDate } from '../../domain/dates';
+import { findRecord } from '../../domain/monthlyRecords';
+import { MAX_PHOTO_NOTE_LENGTH, photoDetailsSchema } from '../../domain/photos/photo';
+import { useIsReadOnly } from '../../hooks/useAccessLevel';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useToday } from '../../hooks/useToday';
+import { AlbumField } from './components/AlbumField';
+import { PhotoFrame } from './components/PhotoFrame';
+
+/** Edits the photo `photoId`, or adds `draftUri`, which it deletes on closing. */
+export function PhotoEditorScreen({ route }) {
+  const { photoId, draftUri, album, takenAt } = route.params;
+  const { crypto, haptics, photoFiles } = useServices();
+  const { addPhoto, editPhoto } = useActions();
+  const storedPhoto = useAppStore((state) => photoId && findRecord(state.photos, photoId));
+  const today = useToday();
+  const isReadOnly = useIsReadOnly();
+  const runAction = useActionRunner();
+
+  const [initialPhoto] = useState(
+    () =>
+      storedPhoto ?? {
+        id: crypto.createUuid(),
+        album,
+        takenAt: getEarlierDate(takenAt ?? today, today),
+      },
+  );
+  const form = useForm({
+    defaultValues: { ...initialPhoto, note: initialPhoto.note ?? '' },
+    resolver: yupResolver(photoDetailsSchema),
+  });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty || Boolean(draftUri));
+
+  useEffect(
+    () => () => {
+      if (draftUri) {
+        photoFiles.deleteDraft(draftUri);
+      }
+    },
+    [draftUri, photoFiles],
+  );
+
+  async function savePhoto(values) {
+    await (draftUri ? addPhoto({ ...values, draftUri }) : editPhoto(values));
+    haptics.playSuccess();
+    leaveScreen();
+  }
+
+  const handleSave = form.handleSubmit((values) =>
+    runAction(() => savePhoto(values), form.setError),
+  );
+  const saveButton = <Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />;
+
+  return (
+    <ProScreen
+      feature="gallery"
+      header={
+        <StackHeader
+          title={draftUri ? 'New photo' : 'Edit photo'}
+          backButton="close"
+          action={saveButton}
+        />
+      }
+    >
+      <PhotoFrame heightFraction={0.28} localPath={initialPhoto.localPath} draftUri={draftUri} />
+      <Card>
+        <FormField form={form} name="takenAt" component={DateField} label="Date" today={today} />
+        <FormField form={form} name="album" nextName="note" component={AlbumField} />
+        <FormField
+          form={form}
+          name="note"
+          component={TextField}
+          label="Note"
+          placeholder="Lighting, how you felt, what you noticed"
+          maxLength={MAX_PHOTO_NOTE_LENGTH}
+          multiline
+        />
+      </Card>
+    </ProScreen>
+  );
+}

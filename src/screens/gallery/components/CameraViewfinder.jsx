@@ -1,0 +1,142 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, IconButton } from '../../../components/ui';
+import { radii, spacing } from '../../../constants/layout';
+import { useServices } from '../../../context/ServicesContext';
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { useAppStore } from '../../../context/StoreContext';
+import { listAlbums } from '../../../domain/photos/albums';
+import { listViewablePhotos } from '../../../domain/photos/comparison';
+import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useAppStatus } from '../../../hooks/useAppStatus';
+import { usePalette } from '../../../hooks/usePalette';
+import { useCountdown } from '../useCountdown';
+import { CameraOptions } from './CameraOptions';
+import { PhotoImage } from './PhotoImage';
+import { ShutterButton } from './ShutterButton';
+import { StageChip } from './StageChip';
+import { StageScreen } from './StageScreen';
+
+const CAMERA_ERROR_MESSAGE = 'The camera isn’t available. Close it and try again.';
+
+/** `onCapture(draftUri)` receives each photo, and `onChange` the changed fields of `settings`. */
+export function CameraViewfinder({ settings, onChange, onCapture }) {
+  const { album, position, timerSeconds, isGuideVisible } = settings;
+  const { appState, CameraPreview, haptics, photoFiles } = useServices();
+  const photos = useAppStore((state) => state.photos);
+  const palette = usePalette();
+  const runAction = useActionRunner();
+  const showSnackbar = useSnackbar();
+  const isFocused = useIsFocused();
+  const appStatus = useAppStatus();
+  const cameraRef = useRef(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const guidePhoto = listViewablePhotos(photos).find((photo) => photo.album === album);
+
+  async function capturePhoto() {
+    setIsCapturing(true);
+    haptics.playSelection();
+    await runAction(async () => {
+      onCapture(await photoFiles.createDraft(await cameraRef.current.capturePhoto()));
+    });
+    setIsCapturing(false);
+  }
+
+  const { remainingSeconds, startCountdown, cancelCountdown } = useCountdown(capturePhoto);
+  const isCountingDown = remainingSeconds !== null;
+  useEffect(() => appState.subscribe(cancelCountdown), [appState, cancelCountdown]);
+
+  function handleShutterPress() {
+    if (isCountingDown) {
+      cancelCountdown();
+    } else if (timerSeconds > 0) {
+      startCountdown(timerSeconds);
+    } else {
+      capturePhoto();
+    }
+  }
+
+  return (
+    <StageScreen
+      actions={
+        <CameraOptions settings={settings} hasGuide={Boolean(guidePhoto)} onChange={onChange} />
+      }
+    >
+      <View style={styles.viewport}>
+        <CameraPreview
+          ref={cameraRef}
+          position={position}
+          isActive={isFocused && appStatus === 'active'}
+          onError={() => showSnackbar({ message: CAMERA_ERROR_MESSAGE })}
+        />
+        {isGuideVisible && guidePhoto && (
+          <PhotoImage
+            localPath={guidePhoto.localPath}
+            label={`Your last ${album} photo`}
+            style={styles.guide}
+          />
+        )}
+        {isCountingDown && (
+          <View style={[styles.countdown, { backgroundColor: palette.scrim }]}>
+            <AppText
+              variant="display"
+              color="onStage"
+              aria-live="assertive"
+              allowFontScaling={false}
+              style={styles.countdownText}
+            >
+              {remainingSeconds}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.albums}
+        contentContainerStyle={styles.albumsContent}
+      >
+        {listAlbums(photos).map((name) => (
+          <StageChip
+            key={name}
+            label={name}
+            isSelected={name === album}
+            onPress={() => onChange({ album: name })}
+          />
+        ))}
+      </ScrollView>
+      <View style={styles.controls}>
+        <ShutterButton
+          isCountingDown={isCountingDown}
+          isDisabled={isCapturing}
+          onPress={handleShutterPress}
+        />
+        <IconButton
+          icon="camera-reverse"
+          label={position === 'front' ? 'Use back camera' : 'Use front camera'}
+          variant="stage"
+          isDisabled={isCapturing}
+          onPress={() => onChange({ position: position === 'front' ? 'back' : 'front' })}
+          style={styles.flipButton}
+        />
+      </View>
+    </StageScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  guide: { opacity: 0.35 },
+  countdown: { width: 160, height: 160, borderRadius: radii.pill, justifyContent: 'center' },
+  countdownText: { fontSize: 96, lineHeight: 116, textAlign: 'center' },
+  albums: { flexGrow: 0 },
+  albumsContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+  },
+  controls: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
+  flipButton: { position: 'absolute', right: spacing.xxxl },
+});

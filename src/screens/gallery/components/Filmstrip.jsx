@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Touchable } from '../../../components/ui';
+import { radii, spacing } from '../../../constants/layout';
+import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
+import { formatFullDate } from '../../../domain/dateFormats';
+import { usePalette } from '../../../hooks/usePalette';
+import { describePhoto } from '../photoText';
+import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
+
+export function Filmstrip({ photos, selectedId, onSelect }) {
+  const palette = usePalette();
+
+  function renderThumbnail({ item: photo }) {
+    const isSelected = photo.id === selectedId;
+    return (
+      <Touchable
+        aria-label={describePhoto(photo)}
+        aria-selected={isSelected}
+        onPress={() => onSelect(photo)}
+        style={styles.thumbnail}
+      >
+        <View style={[styles.image, { borderColor: isSelected ? palette.onStage : palette.stage }]}>
+          <PhotoImage localPath={photo.localPath} isCropped style={!isSelected && styles.dimmed} />
+        </View>
+        <AppText
+          variant="small"
+          color="onStage"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
+        >
+          {formatFullDate(photo.takenAt)}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.strip}>
+      <FlashList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        keyExtractor={({ id }) => id}
+        renderItem={renderThumbnail}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: 126 },
+  content: { paddingHorizontal: spacing.md },
+  thumbnail: { width: 80, paddingHorizontal: 2, gap: spacing.xs },
+  image: {
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    borderRadius: radii.field,
+    borderWidth: 2,
+    overflow: 'hidden',
+  },
+  dimmed: { opacity: 0.7 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipScroller } from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
+import { PHASE_STYLES } from '../../../constants/phases';
+
+/** `filter` is `{ album, phase }`, in which null matches every photo. */
+export function GalleryFilters({ albums, filter, onChange }) {
+  const renderChip = (fieldName, value, label) => (
+    <Chip
+      key={value}
+      label={label}
+      isSelected={filter[fieldName] === value}
+      onPress={() => onChange({ ...filter, [fieldName]: value })}
+    />
+  );
+
+  return (
+    <View style={styles.filters}>
+      <ChipScroller>
+        {renderChip('album', null, 'All albums')}
+        {albums.map((album) => renderChip('album', album, album))}
+      </ChipScroller>
+      <ChipScroller>
+        {renderChip('phase', null, 'All phases')}
+        {Object.entries(PHASE_STYLES).map(([phase, { label }]) =>
+          renderChip('phase', phase, label),
+        )}
+      </ChipScroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

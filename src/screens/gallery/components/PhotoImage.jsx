@@ -1,0 +1,22 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../../context/ServicesContext';
+
+export const PHOTO_ASPECT_RATIO = 3 / 4;
+
+/** Fills its parent with the stored file `localPath`, or with `draftUri`. */
+export function PhotoImage({ localPath, draftUri, label, isCropped = false, style }) {
+  const { photoFiles } = useServices();
+  return (
+    <Image
+      source={{ uri: draftUri ?? photoFiles.getUri(localPath) }}
+      recyclingKey={localPath}
+      contentFit={isCropped ? 'cover' : 'contain'}
+      // The disk cache would keep a copy of a deleted photo.
+      cachePolicy="memory"
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      style={[StyleSheet.absoluteFill, style]}
+    />
+  );
+}
