@@ -5,6 +5,7 @@ import moment from 'moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 export const DAYS_PER_WEEK = 7;
 
@@ -14,6 +15,11 @@ export const DAYS_PER_WEEK = 7;
  */
 export function toMoment(date) {
   return moment.utc(Date.parse(date));
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. It is fast enough to call per record. */
+export function toEpochDay(date) {
+  return Date.parse(date) / MS_PER_DAY;
 }
 
 export function toLocalDate(instant) {

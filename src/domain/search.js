@@ -4,8 +4,8 @@ const FUZZY_OPTIONS = { threshold: 0.3, ignoreLocation: true, includeScore: true
 const PENALTIES = { equal: 0, prefix: 1, approximate: 2 };
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
-function splitWords(text) {
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+export function splitWords(text) {
+  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
   return unaccentedText
     .toLowerCase()
     .replace(/['’]/g, '')
