@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildCycle, buildCycles, PROFILE } from '../../../test/builders';
 import { addDays } from '../dates';
 import { getPromptText, selectDailyPrompt } from './prompts';

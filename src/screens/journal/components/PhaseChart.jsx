@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { ColumnChart } from '../../../components/charts/ColumnChart';
+import { AppText, Row } from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
+import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
+import { MAX_MOOD } from '../../../domain/journal/entry';
+import { describeMean, formatMean, formatSampleCount } from '../../../domain/patterns/patternText';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
+import { EstimateFootnote } from './EstimateFootnote';
+import { FULL_PHASE_LABELS, SHORT_PHASE_LABELS } from './phaseLabels';
+
+const CHART_HEIGHT = 88;
+const EMPTY_CHART_HEIGHT = 8;
+const MIN_FULL_LABEL_WIDTH = 62;
+
+function getAxisLabels(metric, { phase, count }, isNarrow) {
+  const countLabel = isNarrow ? `(${count})` : formatSampleCount(metric, count);
+  return {
+    label: (isNarrow ? SHORT_PHASE_LABELS : FULL_PHASE_LABELS)[phase],
+    sublabel: count > 0 ? countLabel : 'No data',
+  };
+}
+
+/** One column per phase for the `summary` of a metric. */
+export function PhaseChart({ summary }) {
+  const { metric, phases, count } = summary;
+  const [width, handleLayout] = useMeasuredWidth();
+  const isNarrow = width > 0 && width / phases.length < MIN_FULL_LABEL_WIDTH;
+  const bars = phases.map((phaseSummary) => ({
+    value: phaseSummary.mean,
+    color: PHASE_STYLES[phaseSummary.phase].color,
+    valueLabel: formatMean(metric, phaseSummary.mean),
+    description: `${getSpokenPhaseName(phaseSummary.phase)}: ${describeMean(metric, phaseSummary)}`,
+    ...getAxisLabels(metric, phaseSummary, isNarrow),
+  }));
+
+  return (
+    <View onLayout={handleLayout} style={styles.chart}>
+      <ColumnChart
+        bars={bars}
+        height={count > 0 ? CHART_HEIGHT : EMPTY_CHART_HEIGHT}
+        maxValue={metric === 'mood' ? MAX_MOOD : undefined}
+      />
+      <Row isWrapping gap="md" style={styles.footnotes}>
+        {isNarrow && (
+          <AppText variant="small" color="muted" aria-hidden>
+            (Number of records)
+          </AppText>
+        )}
+        <EstimateFootnote />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.xs, marginBottom: -spacing.sm },
+  footnotes: { justifyContent: 'flex-end' },
+});
