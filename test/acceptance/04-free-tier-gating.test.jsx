@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { openTab, renderApp } from '../renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, openTab, renderApp } from '../renderApp';
 
 describe('Train for a free user', () => {
   it('shows the paywall overlay', async () => {
@@ -14,5 +14,17 @@ describe('Train for a free user', () => {
     await openTab('Train');
 
     expect(screen.queryByRole('button', { name: /workout/i })).toBeNull();
+  });
+
+  it('starts no session if the covered New workout button is activated', async () => {
+    await renderApp();
+    await openTab('Train');
+    const button = screen.getByLabelText('New workout', { includeHiddenElements: true });
+    // A hardware keyboard can send a click to a view that ignores touches.
+    fireEvent(button, 'click', { nativeEvent: {} });
+    await advanceTime();
+
+    expect(screen.getByText('You need Phasewell Pro to add or change this.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
   });
 });

@@ -12,11 +12,15 @@ const HEIGHT = 150;
 const INSET = 10;
 const GRID_Y_POSITIONS = [INSET, HEIGHT / 2, HEIGHT - INSET];
 
+// On a narrower axis, one rep more or less would look like a large swing.
+const MIN_AXIS_SPAN_RATIO = 0.2;
+
 /** Returns three evenly spaced integers that enclose `values`, highest first. */
 function calculateTicks(values) {
-  const min = Math.max(0, Math.ceil(Math.min(...values)) - 1);
-  const step = Math.max(1, Math.ceil((Math.max(...values) - min) / 2));
-  return [min + 2 * step, min + step, min];
+  const maxValue = Math.max(...values);
+  const minTick = Math.floor(Math.min(...values, maxValue * (1 - MIN_AXIS_SPAN_RATIO)));
+  const step = Math.floor((maxValue - minTick) / 2) + 1;
+  return [minTick + 2 * step, minTick + step, minTick];
 }
 
 /** Returns the position of each date from 0 to 1, in proportion to time. */

@@ -56,13 +56,13 @@ export function calculateVolumeChange(weeks, index) {
 
 /**
  * Returns the best `{ workout, set }` of each of `entries`, oldest first. Above
- * MAX_TREND_POINT_COUNT entries, each result is the best of several consecutive ones.
+ * MAX_TREND_POINT_COUNT entries, each result but the latest is the best of several in a row.
  */
-export function listTrendResults(entries, metric) {
-  const bucketSize = Math.ceil(entries.length / MAX_TREND_POINT_COUNT);
-  const results = [];
-  for (let index = 0; index < entries.length; index += bucketSize) {
-    results.unshift(findBestResult(entries.slice(index, index + bucketSize), metric));
+export function listTrendResults([latestEntry, ...earlierEntries], metric) {
+  const bucketSize = Math.ceil(earlierEntries.length / (MAX_TREND_POINT_COUNT - 1));
+  const results = [findBestResult([latestEntry], metric)];
+  for (let index = 0; index < earlierEntries.length; index += bucketSize) {
+    results.unshift(findBestResult(earlierEntries.slice(index, index + bucketSize), metric));
   }
   return results;
 }

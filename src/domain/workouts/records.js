@@ -5,7 +5,7 @@ import { convertWeight } from './volume';
 
 const MAX_ESTIMATE_REPS = 20;
 // 100 lb and 45.4 kg are the same weight, rounded differently.
-const RECORD_TOLERANCE = 0.05;
+const RECORD_TOLERANCE = 0.1;
 
 /** Epley's formula. It overestimates long sets, so reps above MAX_ESTIMATE_REPS are ignored. */
 function estimateOneRepMax(set, unit) {

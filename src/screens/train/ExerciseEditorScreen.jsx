@@ -9,10 +9,10 @@ import {
   Card,
   Chip,
   FormField,
-  Row,
   StackHeader,
   TextField,
 } from '../../components/ui';
+import { spacing } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { EQUIPMENT_LABELS, MUSCLE_GROUPS } from '../../domain/workouts/exercises';
@@ -37,7 +37,7 @@ function ChipField({ label, options, value, onChange }) {
       <AppText variant="caption" color="muted">
         {label}
       </AppText>
-      <Row isWrapping style={styles.chips}>
+      <View style={styles.chips}>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -46,7 +46,7 @@ function ChipField({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -126,5 +126,5 @@ export function ExerciseEditorScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -7,9 +7,8 @@ import { useAppStore } from '../../context/StoreContext';
 import { describeExercise, listExercises } from '../../domain/workouts/exercises';
 import { listEntriesByMonth, listLoggedExerciseIds } from '../../domain/workouts/history';
 import { listExerciseRecords } from '../../domain/workouts/records';
-import { formatSet } from '../../domain/workouts/workoutFormats';
 import { ExerciseSearchList } from './components/ExerciseSearchList';
-import { METRIC_LABELS } from './metricText';
+import { describeRecord } from './metricText';
 
 function ExerciseRecordRow({ exercise, workouts }) {
   const navigation = useNavigation();
@@ -19,9 +18,7 @@ function ExerciseRecordRow({ exercise, workouts }) {
     <ListRow
       title={exercise.name}
       subtitle={
-        record && !exercise.isArchived
-          ? `${METRIC_LABELS[record.metric]}: ${formatSet(record.set)}`
-          : describeExercise(exercise)
+        record && !exercise.isArchived ? describeRecord(record) : describeExercise(exercise)
       }
       icon={record ? 'trophy' : 'barbell'}
       iconColor={record ? 'pro' : 'primary'}

@@ -5,6 +5,7 @@ import { ActiveWorkoutCard } from '../../components/workouts/ActiveWorkoutCard';
 import { useAppStore } from '../../context/StoreContext';
 import { listWorkouts } from '../../domain/workouts/history';
 import { useAccessLevel } from '../../hooks/useAccessLevel';
+import { HistorySkeleton } from './components/HistorySkeleton';
 import { MonthListItem } from './components/MonthListItem';
 import { RoutineList } from './components/RoutineList';
 import { WeeklyCharts } from './components/WeeklyCharts';
@@ -21,7 +22,7 @@ export function TrainScreen({ navigation }) {
   const startAction = !hasActiveWorkout && {
     label: 'New workout',
     icon: 'add',
-    isDisabled: accessLevel !== 'pro',
+    isDisabled: accessLevel === 'lapsed',
     onPress: () => openNewWorkout(),
   };
 
@@ -76,6 +77,7 @@ export function TrainScreen({ navigation }) {
         data={workouts}
         keyExtractor={(workout) => workout.id}
         renderItem={renderWorkout}
+        ListEmptyComponent={accessLevel === 'free' ? HistorySkeleton : null}
       />
     </ProScreen>
   );

@@ -36,8 +36,8 @@ export function WorkoutSummaryScreen({ navigation, route }) {
       <EmptyState
         icon="checkmark"
         color="success"
-        title="Workout saved"
-        message={`${workout.name} is ${countText}.`}
+        title={`${workout.name} saved`}
+        message={`That was ${countText}.`}
       />
       <WorkoutReport workout={workout} />
       {isRoutineSheetOpen && (

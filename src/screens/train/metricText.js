@@ -20,9 +20,17 @@ export function formatMeasurement(set, metric, weightUnit) {
 
 /** An estimate is shown in `weightUnit`, and any other record as the set that was logged. */
 export function formatRecord({ metric, set }, weightUnit) {
+  if (metric === 'reps' && set.weight === 0) {
+    return String(set.reps);
+  }
   if (metric !== 'oneRepMax') {
     return formatSet(set);
   }
   const { figure, unit } = formatMeasurement(set, metric, weightUnit);
   return `${figure} ${unit}`;
+}
+
+/** "Heaviest set: 50 kg × 8" */
+export function describeRecord(record, weightUnit) {
+  return `${METRIC_LABELS[record.metric]}: ${formatRecord(record, weightUnit)}`;
 }

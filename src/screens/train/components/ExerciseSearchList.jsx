@@ -76,6 +76,8 @@ export function ExerciseSearchList({
             <Chip
               key={group ?? 'All'}
               label={group ?? 'All'}
+              role="radio"
+              aria-checked={group === muscleGroup}
               isSelected={group === muscleGroup}
               onPress={() => setMuscleGroup(group)}
             />

@@ -18,7 +18,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useExercise } from '../hooks/useExercise';
 import { useNewRecords } from '../hooks/useNewRecords';
 import { useWeightUnit } from '../hooks/useWeightUnit';
-import { formatRecord, METRIC_LABELS } from '../metricText';
+import { describeRecord } from '../metricText';
 import { SetGroupCard } from './SetGroupCard';
 
 function OverviewCard({ workout }) {
@@ -51,7 +51,7 @@ function NewRecordRow({ exerciseId, records }) {
   const weightUnit = useWeightUnit();
   const lines = records
     .filter(({ set }) => set.exerciseId === exerciseId)
-    .map((record) => `${METRIC_LABELS[record.metric]}: ${formatRecord(record, weightUnit)}`);
+    .map((record) => describeRecord(record, weightUnit));
   return (
     <ListRow
       accessible

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { buildLapsedState, buildProState } from '../../../test/builders';
+import {
+  fillField,
+  openTab,
+  pickDate,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { readStoredValues } from '../../../test/testStore';
+import {
+  BENCH_PRESS,
+  buildSet,
+  buildWorkout,
+  buildWorkoutCollection,
+  ROUTINE,
+  SQUAT,
+} from '../../../test/workoutBuilders';
+
+const STORED_FIELDS = {
+  routines: [ROUTINE],
+  workouts: buildWorkoutCollection(
+    buildWorkout('2026-09-02', [buildSet(SQUAT, 40, 10)], { name: 'First try' }),
+    buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10), buildSet(BENCH_PRESS, 6.80388555, 10)]),
+  ),
+};
+
+async function openTrain(state = buildProState(STORED_FIELDS)) {
+  const services = await renderApp({ state });
+  await openTab('Train');
+  return services;
+}
+
+async function selectWorkoutOption(label) {
+  const services = await openTrain();
+  await pressButton(/Leg day/);
+  await pressButton('Workout options');
+  await pressButton(label);
+  return services;
+}
+
+describe('the charts', () => {
+  it('show the volume of a tapped week in a longer range', async () => {
+    await openTrain();
+    await pressControl('radio', '6 months');
+    await pressButton('1 session, 31 Aug – 6 Sep');
+
+    expect(screen.getByText('400 kg 31 Aug – 6 Sep')).toBeOnTheScreen();
+  });
+});
+
+describe('a past workout', () => {
+  it('is listed with its new date and phase after redating', async () => {
+    await selectWorkoutOption('Edit workout');
+    await pressButton('Date: Yesterday');
+    await pickDate('2026-12-31');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Leg day/ })).toHaveTextContent(
+      /Menstrual31 Dec 2026 · 45 min · 668 kg/,
+    );
+  });
+
+  it('keeps an unrounded weight when only the reps are edited', async () => {
+    const services = await selectWorkoutOption('Edit workout');
+    await fillField('Bench press set 1 reps', '12');
+    await pressButton('Save');
+    const [workout] = JSON.parse((await readStoredValues(services))['phasewell:workouts:2027-01']);
+
+    expect(workout.sets[1]).toMatchObject({ weight: 6.80388555, reps: 12 });
+  });
+
+  it('can gain an exercise', async () => {
+    await selectWorkoutOption('Edit workout');
+    await pressButton('Add exercise');
+    await pressControl('checkbox', 'Back extension');
+    await pressButton('Add 1 exercise');
+    await fillField('Back extension set 1 reps', '15');
+    await pressButton('Save');
+    await pressButton('Log it');
+
+    expect(screen.getByText('15 reps')).toBeOnTheScreen();
+  });
+
+  it('asks before an edited set is discarded', async () => {
+    await selectWorkoutOption('Edit workout');
+    await fillField('Back squat set 1 reps', '12');
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('is deleted after confirmation', async () => {
+    await selectWorkoutOption('Delete workout');
+    await pressButton('Delete');
+
+    expect(screen.getByText('0 kg this week')).toBeOnTheScreen();
+  });
+
+  it('is repeated with its values as placeholders', async () => {
+    await openTrain();
+    await pressButton(/Leg day/);
+    await pressButton('Repeat workout');
+
+    expect(screen.getByLabelText('Bench press set 1 weight in kg')).toHaveProp(
+      'placeholder',
+      '6.8',
+    );
+  });
+
+  it('is read-only for a lapsed subscriber', async () => {
+    await openTrain(buildLapsedState(STORED_FIELDS));
+    await pressButton(/Leg day/);
+
+    expect(screen.getByText('60 kg × 10')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Workout options' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Repeat workout' })).toBeDisabled();
+  });
+});
+
+describe('a routine', () => {
+  it.each([
+    ['Fridays', 'Save routine', 2],
+    ['Strength', 'Replace routine', 1],
+  ])('named %s is created from a workout with %s', async (name, buttonName, expectedCount) => {
+    await selectWorkoutOption('Save as routine');
+    await fillField('Routine name', name);
+    await pressButton(buttonName);
+    await pressButton('Back');
+
+    expect(screen.getAllByLabelText(/^Start routine/)).toHaveLength(expectedCount);
+  });
+
+  it('can be renamed', async () => {
+    await openTrain();
+    await pressButton('Options for routine Strength');
+    await pressButton('Rename');
+    await fillField('Routine name', 'Mondays');
+    await pressButton('Save routine');
+
+    expect(screen.getByLabelText(/^Start routine/)).toHaveTextContent(/Mondays/);
+  });
+
+  it('is deleted after confirmation', async () => {
+    await openTrain();
+    await pressButton('Options for routine Strength');
+    await pressButton('Delete routine');
+    await pressButton('Delete');
+
+    expect(screen.queryByLabelText(/^Start routine/)).toBeNull();
+  });
+});
