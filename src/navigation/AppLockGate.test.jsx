@@ -63,6 +63,16 @@ describe('AppLockGate', () => {
     expect(screen.getByLabelText('Day 11, Follicular')).toBeOnTheScreen();
   });
 
+  it('prompts after a minute although the clock was set back by that minute', async () => {
+    const services = await renderApp({ state: LOCKED_STATE });
+    await setAppStatus(services, 'background');
+    await advanceTime(60_000);
+    services.clock.setOffsetMs(services.clock.getOffsetMs() - 60_000);
+    await setAppStatus(services, 'active');
+
+    expect(services.deviceAuthentication.getPromptCount()).toBe(2);
+  });
+
   it('dismisses the keyboard', async () => {
     const services = await renderApp({ state: LOCKED_STATE });
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');

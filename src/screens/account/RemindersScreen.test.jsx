@@ -56,6 +56,13 @@ describe('RemindersScreen', () => {
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 
+  it('reports a denied permission in the menu', async () => {
+    await openReminders({ state: buildState({ profile: PERIOD_PROFILE }), permission: 'denied' });
+    await pressButton('Back');
+
+    expect(screen.getByText('Off in your phone’s Settings')).toBeOnTheScreen();
+  });
+
   it('opens Settings from the note', async () => {
     const services = await openReminders({ permission: 'denied' });
     await pressButton('Settings');

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { buildState } from '../../../test/builders';
 import { advanceTime, pressButton } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testStore';
@@ -10,7 +10,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const androidPicker = {
@@ -49,6 +49,15 @@ describe('NativeDatePicker', () => {
     await picker.confirmDate(new Date('2027-01-07T23:30'));
 
     expect(screen.getByLabelText('Day 3, Menstrual')).toBeOnTheScreen();
+  });
+
+  it('closes only the Android dialog on a return to the app', async () => {
+    await openPicker();
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(DateTimePickerAndroid.dismiss.mock.calls).toEqual(
+      Platform.select({ android: [['date']], ios: [] }),
+    );
   });
 
   it('changes nothing when dismissed', async () => {

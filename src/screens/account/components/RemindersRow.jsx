@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../../components/ui';
+import { useServices } from '../../../context/ServicesContext';
 import { useAppStore } from '../../../context/StoreContext';
 import { isJournalReminderActive } from '../../../domain/reminders';
+import { usePermission } from '../../../hooks/usePermission';
 import { selectAccessLevel } from '../../../store/access';
 
 function describeReminders(state) {
@@ -16,12 +18,13 @@ function describeReminders(state) {
 export function RemindersRow() {
   const navigation = useNavigation();
   const statusText = useAppStore(describeReminders);
+  const { permission } = usePermission(useServices().notifications);
 
   return (
     <ListRow
       icon="notifications"
       title="Reminders"
-      subtitle={statusText}
+      subtitle={permission === 'denied' ? 'Off in your phone’s Settings' : statusText}
       hasChevron
       onPress={() => navigation.navigate('Reminders')}
     />
