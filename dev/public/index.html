@@ -27,6 +27,12 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise FlashList measures each row
+         as 0 high and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Fields draw their own focus border, as they do on a phone. */
       input,
       textarea {
