@@ -50,6 +50,8 @@ export function describePattern(summary) {
   if (!pattern) {
     return `No clear pattern in your ${subject} across ${describeComparedCycles(summary)}.`;
   }
+  const matchCount = pattern.matchingStartDates.length;
+  const quantifier = matchCount === comparedStartDates.length ? 'each' : matchCount;
   const phaseName = pattern.phase === 'ovulatory' ? 'estimated ovulatory' : pattern.phase;
-  return `Your ${subject} was ${pattern.direction} in your ${phaseName} phase in ${pattern.matchingStartDates.length} of ${describeComparedCycles(summary)}.`;
+  return `Your ${subject} was ${pattern.direction} in your ${phaseName} phase in ${quantifier} of ${describeComparedCycles(summary)}.`;
 }

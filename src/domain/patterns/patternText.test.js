@@ -26,7 +26,7 @@ describe('describePattern', () => {
     const sparseCycle = { menstrual: null, luteal: null };
 
     expect(describeMoods([LOW_LUTEAL, sparseCycle, LOW_LUTEAL, LOW_LUTEAL])).toContain(
-      'in 3 of the 3 cycles that can be compared.',
+      'in each of the 3 cycles that can be compared.',
     );
   });
 

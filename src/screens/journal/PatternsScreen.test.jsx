@@ -27,7 +27,7 @@ describe('PatternsScreen', () => {
   it('states a pattern to a lapsed subscriber', async () => {
     await openPatterns(buildLapsedState(LOW_LUTEAL_HISTORY));
 
-    expect(screen.getAllByText(/lowest in your luteal phase in 3 of/)[0]).toBeOnTheScreen();
+    expect(screen.getAllByText(/lowest in your luteal phase in each of/)[0]).toBeOnTheScreen();
   });
 
   it('shows a phase without records as a dash', async () => {

@@ -11,7 +11,7 @@ import { usePalette } from '../../../hooks/usePalette';
 function CycleMarkers({ filledFlags, icon, color }) {
   const markerColor = usePalette()[color];
   return (
-    <Row isWrapping aria-hidden>
+    <Row gap="xs" aria-hidden>
       {filledFlags.map((isFilled, index) => (
         <View
           key={index}
@@ -21,7 +21,7 @@ function CycleMarkers({ filledFlags, icon, color }) {
             isFilled ? { backgroundColor: markerColor } : styles.emptyMarker,
           ]}
         >
-          {isFilled && <Icon name={icon} size={16} color="card" />}
+          {isFilled && <Icon name={icon} size={14} color="card" />}
         </View>
       ))}
     </Row>
@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
   card: { padding: spacing.xl },
   finding: { gap: spacing.md, paddingBottom: spacing.xs },
   marker: {
-    width: 32,
+    flex: 1,
+    maxWidth: 32,
     height: 32,
     borderRadius: radii.pill,
     borderWidth: 1.5,

@@ -113,10 +113,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
-    columnGap: 3,
+    columnGap: 2,
     justifyContent: 'center',
     borderRadius: 10,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: 'transparent',
   },
 });

@@ -23,7 +23,7 @@ export function PatternSections() {
         </>
       )}
       <SectionTitle title="Training" />
-      <MetricCard label="Average volume" unit={`${weightUnit} a workout`} summary={volume} />
+      <MetricCard label="Volume per workout" unit={weightUnit} summary={volume} />
       <SectionTitle title="Eating" />
       <MetricCard label="Average calories" unit="kcal a day" summary={calories} />
       <MetricCard label="Average protein" unit="g a day" summary={protein} />
@@ -35,8 +35,9 @@ export function PatternSections() {
           bigger than your everyday ups and downs would explain.
         </AppText>
         <AppText variant="caption" color="muted">
-          Days with nothing logged are left out. Phases are estimated from your period dates. A
-          pattern describes your records: it can’t say why, and it isn’t a diagnosis.
+          Days with nothing logged are left out, and partly logged days count as they are. Phases
+          are estimated from your period dates. A pattern describes your records: it can’t say why,
+          and it isn’t a diagnosis.
         </AppText>
       </Card>
     </>

@@ -11,7 +11,14 @@ import { FULL_PHASE_LABELS, SHORT_PHASE_LABELS } from './phaseLabels';
 
 const CHART_HEIGHT = 88;
 const EMPTY_CHART_HEIGHT = 8;
-const MIN_FULL_LABEL_WIDTH = 62;
+const LABEL_CHARACTER_WIDTH = 6.2;
+
+/** Returns the approximate chart width at which no unabbreviated labels overlap. */
+function estimateFullWidth({ metric, phases }) {
+  const labelLengths = phases.map(({ count }) => formatSampleCount(metric, count).length);
+  const maxLength = Math.max(FULL_PHASE_LABELS.ovulatory.length, ...labelLengths);
+  return phases.length * maxLength * LABEL_CHARACTER_WIDTH;
+}
 
 function getAxisLabels(metric, { phase, count }, isNarrow) {
   const countLabel = isNarrow ? `(${count})` : formatSampleCount(metric, count);
@@ -25,7 +32,7 @@ function getAxisLabels(metric, { phase, count }, isNarrow) {
 export function PhaseChart({ summary }) {
   const { metric, phases, count } = summary;
   const [width, handleLayout] = useMeasuredWidth();
-  const isNarrow = width > 0 && width / phases.length < MIN_FULL_LABEL_WIDTH;
+  const isNarrow = width > 0 && width < estimateFullWidth(summary);
   const bars = phases.map((phaseSummary) => ({
     value: phaseSummary.mean,
     color: PHASE_STYLES[phaseSummary.phase].color,
