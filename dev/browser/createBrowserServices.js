@@ -5,6 +5,7 @@ import { createFakePhotoFiles } from '../fakes/createFakePhotoFiles';
 import { createFakeSecureStorage } from '../fakes/createFakeSecureStorage';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { fakeComponents } from '../fakes/fakeComponents';
+import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
 import { createBrowserExportFiles } from './createBrowserExportFiles';
 import { createCachedMap } from './createCachedMap';
 import { createIndexedDbMap } from './createIndexedDbMap';
@@ -26,6 +27,7 @@ export function createBrowserServices() {
       network: fakeServices.network,
       createFilePart: (bytes) => new Blob([bytes]),
     }),
+    documentPicker: createBrowserDocumentPicker(),
     exportFiles: createBrowserExportFiles(),
     keyValueStorage: {
       ...keyValueStorage,

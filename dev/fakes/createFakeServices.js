@@ -4,6 +4,7 @@ import { createFakeBackupApi } from './createFakeBackupApi';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDeviceAuthentication } from './createFakeDeviceAuthentication';
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeExportFiles } from './createFakeExportFiles';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
@@ -35,6 +36,7 @@ export function createFakeServices() {
     clock,
     crypto: createWebCrypto(),
     deviceAuthentication: createFakeDeviceAuthentication(),
+    documentPicker: createFakeDocumentPicker(),
     exportFiles: createFakeExportFiles(),
     haptics: createFakeHaptics(),
     keyValueStorage: createFakeKeyValueStorage(),

@@ -4,6 +4,7 @@ import { accountRoutes } from '../screens/account/routes';
 import { cycleRoutes } from '../screens/cycle/routes';
 import { eatRoutes } from '../screens/eat/routes';
 import { galleryRoutes } from '../screens/gallery/routes';
+import { importRoutes } from '../screens/import/routes';
 import { journalRoutes } from '../screens/journal/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
 import { paywallRoutes } from '../screens/paywall/routes';
@@ -22,6 +23,7 @@ const ROUTES = [
   ...journalRoutes,
   ...galleryRoutes,
   ...accountRoutes,
+  ...importRoutes,
 ];
 
 // An `isModal` route only slides like a modal. A native one would hide the sheets and dialogs.

@@ -1,7 +1,7 @@
 import libraryExercises from '../../data/exercises.json';
 
 /** Removes case and spacing. */
-function normalizeName(name) {
+export function normalizeName(name) {
   return name.normalize('NFC').toLowerCase().replace(/\s/g, '');
 }
 

@@ -7,10 +7,15 @@ const MAX_EXAMPLE_LENGTH = 40;
 
 const DAYS = ['day', 'days'];
 const ENTRIES = ['entry', 'entries'];
+const EXERCISES = ['exercise', 'exercises'];
+const JOURNAL_ENTRIES = ['journal entry', 'journal entries'];
 const NAMES = ['name', 'names'];
 const NAMES_OR_NOTES = ['name or note', 'names or notes'];
 const NOTES = ['note', 'notes'];
 const PERIODS = ['period', 'periods'];
+const PROFILES = ['profile', 'profiles'];
+const RECORDS = ['record', 'records'];
+const ROUTINES = ['routine', 'routines'];
 const ROWS = ['row', 'rows'];
 const SETS = ['set', 'sets'];
 const WORKOUTS = ['workout', 'workouts'];
@@ -21,6 +26,15 @@ function formatRange({ min, max }) {
 
 /** Maps each kind, in display order, to the nouns that it counts and the text after the count. */
 const WORDING_BY_KIND = {
+  duplicate: [RECORDS, 'skipped: already in Phasewell'],
+  overlappingPeriod: [PERIODS, 'skipped: the dates overlap another period'],
+  afterOpenPeriod: [PERIODS, 'skipped: end your ongoing period first, then import again'],
+  dateHasEntry: [JOURNAL_ENTRIES, 'skipped: that day already has an entry'],
+  routineNameInUse: [ROUTINES, 'skipped: you already have one with that name'],
+  mergedExercise: [EXERCISES, 'combined with yours of the same name'],
+  invalidRecord: [RECORDS, 'skipped: damaged or incomplete'],
+  invalidProfile: [PROFILES, 'skipped: the settings can’t be read'],
+  monthFull: [RECORDS, 'skipped: more than Phasewell can keep for one month'],
   malformedRow: [ROWS, 'skipped: too many or too few columns'],
   invalidDate: [ENTRIES, 'skipped: the date can’t be read'],
   invalidFlow: [DAYS, 'skipped: the flow can’t be read'],
@@ -55,16 +69,19 @@ function formatExample({ line, value }) {
   return line ? `For example, ${quotation} on line ${line}.` : `For example, ${quotation}.`;
 }
 
-/** Counts what an import skips or changes, by a kind of `WORDING_BY_KIND`. */
-export function createSkipReport() {
-  const counts = {};
-  const examples = {};
+/**
+ * Counts what an import skips or changes, by a kind of `WORDING_BY_KIND`. `initialEntries` are the
+ * `listEntries()` of an earlier step.
+ */
+export function createSkipReport(initialEntries = []) {
+  const counts = Object.fromEntries(initialEntries.map(({ kind, count }) => [kind, count]));
+  const examples = Object.fromEntries(initialEntries.map(({ kind, example }) => [kind, example]));
 
   return {
     /** `example` is `{ line, value }`, without `line` in JSON. The first of each kind is kept. */
     addItem(kind, example) {
       counts[kind] = (counts[kind] ?? 0) + 1;
-      examples[kind] ??= example;
+      examples[kind] ??= example ? formatExample(example) : null;
     },
 
     listEntries() {
@@ -74,7 +91,7 @@ export function createSkipReport() {
           kind,
           count: counts[kind],
           message: `${formatCount(counts[kind], ...nouns)} ${outcome}.`,
-          example: examples[kind] ? formatExample(examples[kind]) : null,
+          example: examples[kind],
         }));
     },
   };

@@ -4,7 +4,7 @@ import { createTextLimiter } from './createTextLimiter';
 import { createDateCellParser } from './parseDates';
 import { parseSet, parseUnit } from './parseSet';
 
-/** Returns `{ start, rows }` for each distinct start and title, oldest first. */
+/** Returns `{ key, start, rows }` for each distinct start and title, oldest first. */
 function groupRows(rows, { parseDateCell, today, report }) {
   const groupsByKey = new Map();
   for (const row of rows) {
@@ -13,9 +13,10 @@ function groupRows(rows, { parseDateCell, today, report }) {
       report.addItem(start ? 'futureDate' : 'invalidDate', { line: row.line, value: row.start });
       continue;
     }
-    const key = `${start.timestamp} ${row.title}`;
+    // Stored ids are derived from this key: changing it makes a repeated import add duplicates.
+    const key = `${start.date} ${start.secondOfDay} ${row.title}`;
     if (!groupsByKey.has(key)) {
-      groupsByKey.set(key, { start, rows: [] });
+      groupsByKey.set(key, { key, start, rows: [] });
     }
     groupsByKey.get(key).rows.push(row);
   }
@@ -82,6 +83,7 @@ function buildWorkout(group, context) {
   }
   const startedAt = new Date(start.timestamp).toISOString();
   return {
+    sourceKey: group.key,
     name: getActiveWorkoutName({ name: textLimiter.limitName(title, line), startedAt }),
     date: start.date,
     startedAt,

@@ -4,10 +4,16 @@ const EXPORT_AGAIN = 'Export it again and choose the new file.';
 const USE_ORIGINAL = 'Choose the file just as the app exported it, not a copy from a spreadsheet.';
 
 const MESSAGE_FORMATTERS = {
+  fileTooLarge: ({ maxMegabytes }) =>
+    `This file is over ${maxMegabytes} MB, which is too large to import. Check that you chose the right one.`,
+  unreadableFile: () =>
+    'This file can’t be read as text. If it’s a zip file, unzip it in your Files app, then choose the CSV or JSON file inside.',
+  newerVersion: () =>
+    'This file comes from a newer version of Phasewell. Update the app, then import it again.',
   emptyFile: () => `This file is empty. ${EXPORT_AGAIN}`,
   headerOnly: ({ source }) => `This ${source} file has headings but no entries. ${EXPORT_AGAIN}`,
   unknownFormat: () =>
-    `This doesn’t look like an export from Clue, Flo, drip, Strong or Hevy. ${USE_ORIGINAL}`,
+    `This doesn’t look like an export from Phasewell, Clue, Flo, drip, Strong or Hevy. ${USE_ORIGINAL}`,
   missingColumn: ({ source, columnName }) =>
     `This ${source} file has no “${columnName}” column. ${USE_ORIGINAL}`,
   zipFile: () =>

@@ -45,7 +45,8 @@ function getTimeFields([, hour, minute, second = 0, meridiem]) {
 }
 
 /**
- * Parses a local date with an optional time into `{ date, timestamp, hasTime }`, or returns null.
+ * Parses a local date with an optional time into `{ date, secondOfDay, timestamp, hasTime }`, or
+ * returns null. Only `timestamp` depends on the time zone.
  * A date such as 01/02/2024 needs a `fieldOrder` of `dayFirst` or `monthFirst`.
  */
 function parseDateTime(text, fieldOrder) {
@@ -58,6 +59,7 @@ function parseDateTime(text, fieldOrder) {
   }
   return {
     date: utcDate.toISOString().slice(0, 10),
+    secondOfDay: hour * 3600 + minute * 60 + second,
     timestamp: new Date(year, month - 1, day, hour, minute, second).getTime(),
     hasTime: timeMatch !== null,
   };

@@ -4,13 +4,14 @@ import { clueBackupFormat, clueMeasurementsFormat } from './formats/clue';
 import { dripFormat } from './formats/drip';
 import { floFormat } from './formats/flo';
 import { hevyFormat } from './formats/hevy';
+import { phasewellFormat } from './formats/phasewell';
 import { strongFormat } from './formats/strong';
 import { createImportError } from './importErrors';
 import { findCsvHeader, readCsvRows } from './readCsv';
 
 // A format has a `source` and a `parse` that returns its fields of the result. A JSON format is
 // recognized by `matchesJson(json)`, and a CSV format by its `requiredColumns`.
-const JSON_FORMATS = [clueBackupFormat, clueMeasurementsFormat, floFormat];
+const JSON_FORMATS = [phasewellFormat, clueBackupFormat, clueMeasurementsFormat, floFormat];
 const CSV_FORMATS = [dripFormat, strongFormat, hevyFormat];
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
@@ -46,7 +47,7 @@ function parseCsvFile(rawText, context) {
 }
 
 /**
- * Parses an export of another app, recognized by its content. docs/import.md describes the result.
+ * Parses an export file, recognized by its content. docs/import.md describes the result.
  * Throws a RuleError if `text` as a whole cannot be read.
  *
  * @param {string} text
@@ -67,6 +68,7 @@ export function parseImportFile(text, { today, weightUnit = null, profile = DEFA
   const parseFile = JSON_START_PATTERN.test(content) ? parseJsonFile : parseCsvFile;
   const fields = parseFile(content, { today, weightUnit, profile, report });
   return {
+    isOwnExport: false,
     cycles: [],
     workouts: [],
     needsWeightUnit: false,

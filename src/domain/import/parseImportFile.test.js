@@ -40,6 +40,7 @@ describe('parseImportFile', () => {
   it('returns every field for a file without records', () => {
     expect(parseText('{"operationalData":{"cycles":[]}}')).toEqual({
       source: 'Flo',
+      isOwnExport: false,
       cycles: [],
       workouts: [],
       needsWeightUnit: false,

@@ -15,7 +15,7 @@ const nameSchema = string()
   .required('Enter a name.')
   .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
 const noteSchema = string().trim().max(MAX_NOTE_LENGTH, `Use up to ${MAX_NOTE_LENGTH} characters.`);
-const timestampSchema = string()
+export const timestampSchema = string()
   .required()
   .test(
     'timestamp',

@@ -3,15 +3,19 @@ import { DateCalendar } from '../../components/calendar/DateCalendar';
 import { Card } from '../../components/ui';
 import { useToday } from '../../hooks/useToday';
 import { QuestionScreen } from './components/QuestionScreen';
+import { useOnboardingCompletion } from './useOnboardingCompletion';
 
 export function LastPeriodScreen({ navigation }) {
   const today = useToday();
+  const { hasImportedProfile, finishOnboarding } = useOnboardingCompletion();
   const [lastStartDate, setLastStartDate] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   function submitDate() {
     setIsSubmitted(true);
-    if (lastStartDate) {
+    if (lastStartDate && hasImportedProfile) {
+      finishOnboarding({ lastStartDate });
+    } else if (lastStartDate) {
       navigation.navigate('CycleLength', { lastStartDate });
     }
   }
@@ -19,6 +23,7 @@ export function LastPeriodScreen({ navigation }) {
   return (
     <QuestionScreen
       step={1}
+      isOnlyStep={hasImportedProfile}
       question="When did your last period start?"
       hint="Tap the first day of bleeding. Your best guess is fine, and you can change it later."
       error={isSubmitted && !lastStartDate ? 'Choose a day to continue.' : null}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Banner } from '../../components/ui';
-import { useActions, useAppStore } from '../../context/StoreContext';
+import { useAppStore } from '../../context/StoreContext';
 import { getInitialEndDate } from '../../domain/cycle/period';
 import { formatDateRange, formatShortDate } from '../../domain/dateFormats';
 import { PERIOD_LENGTH_RANGE } from '../../domain/profile';
-import { useActionRunner } from '../../hooks/useActionRunner';
 import { useToday } from '../../hooks/useToday';
 import { LengthCard } from './components/LengthCard';
 import { QuestionScreen } from './components/QuestionScreen';
+import { useOnboardingCompletion } from './useOnboardingCompletion';
 
 function describeFirstPeriod({ startDate, avgPeriodLength, today }) {
   const endDate = getInitialEndDate({ cycles: [], profile: { avgPeriodLength }, startDate, today });
@@ -20,21 +20,15 @@ export function PeriodLengthScreen({ navigation, route }) {
   const { lastStartDate, avgCycleLength } = route.params;
   const profile = useAppStore((state) => state.profile);
   const today = useToday();
-  const { completeOnboarding } = useActions();
-  const runAction = useActionRunner();
+  const { finishOnboarding } = useOnboardingCompletion();
   const [avgPeriodLength, setAvgPeriodLength] = useState(profile.avgPeriodLength);
-
-  function finishOnboarding() {
-    completeOnboarding({ lastStartDate, avgCycleLength, avgPeriodLength });
-    navigation.reset({ index: 1, routes: [{ name: 'Main' }, { name: 'Paywall' }] });
-  }
 
   return (
     <QuestionScreen
       step={3}
       question="How long does your period last?"
       hint="Count the days you usually bleed. Not sure? Keep 5."
-      onContinue={() => runAction(finishOnboarding)}
+      onContinue={() => finishOnboarding({ lastStartDate, avgCycleLength, avgPeriodLength })}
     >
       <LengthCard
         label="period length"

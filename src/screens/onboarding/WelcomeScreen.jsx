@@ -14,16 +14,21 @@ import {
 import { sizes, spacing } from '../../constants/layout';
 import { useAppStore } from '../../context/StoreContext';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { WelcomeNotices } from './components/WelcomeNotices';
+import { useOnboardingCompletion } from './useOnboardingCompletion';
 
-export function WelcomeScreen({ navigation }) {
+export function WelcomeScreen({ navigation, route }) {
   const hasCycles = useAppStore((state) => state.cycles.length > 0);
+  const { hasImportedProfile, finishOnboarding } = useOnboardingCompletion();
   const isShortScreen = useIsShortScreen();
   const [isAccepted, setIsAccepted] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   function startQuestions() {
     setIsSubmitted(true);
-    if (isAccepted) {
+    if (isAccepted && hasCycles && hasImportedProfile) {
+      finishOnboarding();
+    } else if (isAccepted) {
       navigation.navigate(hasCycles ? 'CycleLength' : 'LastPeriod');
     }
   }
@@ -47,12 +52,22 @@ export function WelcomeScreen({ navigation }) {
       </Touchable>
       {isSubmitted && !isAccepted && <FieldError message="Please accept this to continue." />}
       <Button label="Get started" onPress={startQuestions} />
+      <Button
+        label="Import my data"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('Import')}
+      />
     </>
   );
 
   return (
     <Screen footer={footer}>
       <View style={styles.content}>
+        <WelcomeNotices
+          hasImportedData={hasCycles || hasImportedProfile}
+          hasDeletedData={route.params?.hasDeletedData}
+        />
         <Logo size={isShortScreen ? 72 : 152} />
         <View style={styles.heading}>
           <AppText variant="display" role="heading" align="center">

@@ -7,6 +7,7 @@ import { createBackButton } from './createBackButton';
 import { createCamera } from './createCamera';
 import { createCrypto } from './createCrypto';
 import { createDeviceAuthentication } from './createDeviceAuthentication';
+import { createDocumentPicker } from './createDocumentPicker';
 import { createExportFiles } from './createExportFiles';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStorage } from './createKeyValueStorage';
@@ -42,6 +43,7 @@ export function createDeviceServices({ backupUrl } = {}) {
     crypto: createCrypto(),
     DatePicker: NativeDatePicker,
     deviceAuthentication: createDeviceAuthentication(),
+    documentPicker: createDocumentPicker(),
     exportFiles: createExportFiles(),
     haptics: createHaptics(),
     keyValueStorage: createKeyValueStorage(),

@@ -1,5 +1,8 @@
 import { createAppLockActions } from './appLockActions';
 import { createCycleActions } from './cycleActions';
+import { createDeletionActions } from './deletionActions';
+import { createExportActions } from './exportActions';
+import { createImportActions } from './importActions';
 import { createJournalActions } from './journalActions';
 import { createMealActions } from './mealActions';
 import { createPhotoActions } from './photoActions';
@@ -11,6 +14,7 @@ import { createWorkoutActions } from './workoutActions';
 
 /** `context` is `{ store, services, storage }`. An action throws a RuleError to refuse a change. */
 export function createActions(context) {
+  const photoActions = createPhotoActions(context);
   return {
     ...createStorageActions(context),
     ...createProfileActions(context),
@@ -21,6 +25,9 @@ export function createActions(context) {
     ...createWorkoutActions(context),
     ...createMealActions(context),
     ...createJournalActions(context),
-    ...createPhotoActions(context),
+    ...photoActions,
+    ...createExportActions(context),
+    ...createImportActions(context),
+    ...createDeletionActions(context, photoActions),
   };
 }

@@ -1,7 +1,7 @@
 import { createWriteQueue } from './createWriteQueue';
 import { planWrites } from './planWrites';
 import { readStoredState } from './readStoredState';
-import { STORAGE_VERSION } from './storageFormat';
+import { buildStorageKey, listAppKeys, STORAGE_VERSION } from './storageFormat';
 
 /**
  * The `storage` of zustand's `persist`. It splits the state over one key per field and month, and
@@ -29,6 +29,20 @@ export function createPartitionedStorage({ keyValueStorage, onFailureChange }) {
       isWritable = true;
     },
 
+    /**
+     * Removes every key, `corrupt:` ones included, but those of the non-monthly `retainedNames`.
+     * It bypasses the queue, which a failed write of a retained field may be blocking.
+     */
+    async removeAllExcept(retainedNames) {
+      const retainedKeys = retainedNames.map((name) => buildStorageKey(name));
+      const isRemoved = (key) => !retainedKeys.includes(key);
+      writeQueue.discardWrites(isRemoved);
+      await writeQueue.flush();
+      const keys = (await listAppKeys(keyValueStorage)).filter(isRemoved);
+      await keyValueStorage.removeItems(keys);
+    },
+
     flushWrites: writeQueue.flush,
+    countPendingWrites: writeQueue.countPendingWrites,
   };
 }

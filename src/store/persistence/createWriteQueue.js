@@ -11,7 +11,7 @@ export function applyWrite(keyValueStorage, { key, value }) {
  * later `flush` succeeds. `onFailureChange(hasFailed)` reports each change of that condition.
  */
 export function createWriteQueue({ keyValueStorage, onFailureChange }) {
-  const pendingWrites = [];
+  let pendingWrites = [];
   let lastFlush = Promise.resolve(true);
   let hasFailed = false;
 
@@ -19,7 +19,7 @@ export function createWriteQueue({ keyValueStorage, onFailureChange }) {
     while (pendingWrites.length > 0) {
       const write = pendingWrites[0];
       await applyWrite(keyValueStorage, write);
-      // `enqueue` may have replaced the head while it was being written.
+      // The head may have been replaced or discarded while it was being written.
       if (pendingWrites[0] === write) {
         pendingWrites.shift();
       }
@@ -56,5 +56,10 @@ export function createWriteQueue({ keyValueStorage, onFailureChange }) {
     }
   }
 
-  return { enqueue, flush };
+  /** Drops the queued writes for which `matchesKey(key)`. One in progress ends before a `flush`. */
+  function discardWrites(matchesKey) {
+    pendingWrites = pendingWrites.filter(({ key }) => !matchesKey(key));
+  }
+
+  return { enqueue, flush, discardWrites, countPendingWrites: () => pendingWrites.length };
 }

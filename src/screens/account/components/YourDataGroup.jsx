@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../../components/ui';
 import { AppLockRow } from './AppLockRow';
+import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { PhotoBackupRow } from './PhotoBackupRow';
 import { TitledGroup } from './TitledGroup';
 
 export function YourDataGroup() {
+  const navigation = useNavigation();
   return (
     <TitledGroup
       title="Your data"
@@ -10,6 +14,23 @@ export function YourDataGroup() {
     >
       <AppLockRow />
       <PhotoBackupRow />
+      <ListRow
+        icon="share"
+        iconColor="follicular"
+        title="Export data"
+        subtitle="Needed to move to a new phone"
+        hasChevron
+        onPress={() => navigation.navigate('Export')}
+      />
+      <ListRow
+        icon="download"
+        iconColor="follicular"
+        title="Import data"
+        subtitle="From Phasewell or another app"
+        hasChevron
+        onPress={() => navigation.navigate('Import')}
+      />
+      <DeleteAllDataRow />
     </TitledGroup>
   );
 }

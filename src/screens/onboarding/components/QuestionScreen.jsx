@@ -11,21 +11,22 @@ import { spacing } from '../../../constants/layout';
 
 const STEP_COUNT = 3;
 
-export function QuestionScreen({ step, question, hint, error, onContinue, children }) {
+export function QuestionScreen({ step, isOnlyStep, question, hint, error, onContinue, children }) {
+  const stepCount = isOnlyStep ? 1 : STEP_COUNT;
   const stepLabel = (
     <AppText variant="label" color="muted">
-      Step {step} of {STEP_COUNT}
+      Step {step} of {stepCount}
     </AppText>
   );
   const header = (
     <StackHeader action={stepLabel}>
-      <LinearProgress fraction={step / STEP_COUNT} trackColor="border" />
+      <LinearProgress fraction={step / stepCount} trackColor="border" />
     </StackHeader>
   );
   const footer = (
     <>
       <FieldError message={error} />
-      <Button label={step === STEP_COUNT ? 'Finish' : 'Continue'} onPress={onContinue} />
+      <Button label={step === stepCount ? 'Finish' : 'Continue'} onPress={onContinue} />
     </>
   );
 

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { RecordCountList } from '../../components/data/RecordCountList';
+import { AppText, Banner, Button, Card, Screen, StackHeader } from '../../components/ui';
+import { useActions } from '../../context/StoreContext';
+import { useActionRunner } from '../../hooks/useActionRunner';
+import { useRecordCounts } from './useRecordCounts';
+
+const PROFILE_ITEM = { icon: 'person', label: 'Your profile and settings' };
+
+export function ExportScreen({ navigation }) {
+  const counts = useRecordCounts();
+  const { shareExport } = useActions();
+  const runAction = useActionRunner();
+  const [isSharing, setIsSharing] = useState(false);
+
+  // No confirmation follows, because the share sheet does not report whether she cancelled.
+  async function shareFile() {
+    setIsSharing(true);
+    await runAction(shareExport);
+    setIsSharing(false);
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title="Export data" />}
+      footer={
+        <Button label="Save or share file" icon="share" isBusy={isSharing} onPress={shareFile} />
+      }
+    >
+      <AppText color="muted">
+        One JSON file with all your records. Keep it as a copy, or choose “Import my data” on a new
+        phone.
+      </AppText>
+      <Card>
+        <AppText variant="overline" color="muted" role="heading">
+          In the file
+        </AppText>
+        <RecordCountList counts={counts} extraItems={[PROFILE_ITEM]} />
+      </Card>
+      <Banner
+        icon="images"
+        title="Image files aren’t included"
+        message="The file has each photo’s date, album and note. Photo backup moves the images."
+        action={
+          counts.photos > 0
+            ? { label: 'Photo backup', onPress: () => navigation.navigate('PhotoBackup') }
+            : null
+        }
+      />
+      <Banner
+        icon="lock-open"
+        title="Keep it somewhere private"
+        message="The file isn’t encrypted, so anyone who has it can read it."
+      />
+    </Screen>
+  );
+}
