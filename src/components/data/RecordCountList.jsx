@@ -3,6 +3,8 @@ import { spacing } from '../../constants/layout';
 import { AppText, Icon, Row } from '../ui';
 import { listCountedKinds } from './recordKinds';
 
+export const PROFILE_ITEM = { icon: 'person', label: 'Your profile and settings' };
+
 /** Lists the non-zero `counts`, then `extraItems` of `{ icon, color, label }`. */
 export function RecordCountList({ counts, extraItems = [] }) {
   return (

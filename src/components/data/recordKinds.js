@@ -26,12 +26,18 @@ export function countRecordsByKind(fields) {
   );
 }
 
-/** Returns `{ fieldName, icon, color, label }` for each kind of which `counts` has any. */
+function formatKindCount({ fieldName, nouns }, counts) {
+  const label = formatCount(counts[fieldName], ...nouns);
+  return fieldName === 'workouts' && counts.sets
+    ? `${label} with ${formatCount(counts.sets, 'set')}`
+    : label;
+}
+
+/** Returns `{ icon, color, label }` for each non-zero count. `counts.sets` is optional. */
 export function listCountedKinds(counts) {
-  return RECORD_KINDS.filter(({ fieldName }) => counts[fieldName] > 0).map(
-    ({ nouns, ...kind }) => ({
-      ...kind,
-      label: formatCount(counts[kind.fieldName], ...nouns),
-    }),
-  );
+  return RECORD_KINDS.filter(({ fieldName }) => counts[fieldName] > 0).map((kind) => ({
+    icon: kind.icon,
+    color: kind.color,
+    label: formatKindCount(kind, counts),
+  }));
 }

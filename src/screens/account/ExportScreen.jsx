@@ -1,11 +1,17 @@
 import { useState } from 'react';
-import { RecordCountList } from '../../components/data/RecordCountList';
-import { AppText, Banner, Button, Card, Screen, StackHeader } from '../../components/ui';
+import { PROFILE_ITEM, RecordCountList } from '../../components/data/RecordCountList';
+import {
+  AppText,
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  Screen,
+  StackHeader,
+} from '../../components/ui';
 import { useActions } from '../../context/StoreContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useRecordCounts } from './useRecordCounts';
-
-const PROFILE_ITEM = { icon: 'person', label: 'Your profile and settings' };
 
 export function ExportScreen({ navigation }) {
   const counts = useRecordCounts();
@@ -37,21 +43,21 @@ export function ExportScreen({ navigation }) {
         </AppText>
         <RecordCountList counts={counts} extraItems={[PROFILE_ITEM]} />
       </Card>
-      <Banner
-        icon="images"
-        title="Image files aren’t included"
-        message="The file has each photo’s date, album and note. Photo backup moves the images."
-        action={
-          counts.photos > 0
-            ? { label: 'Photo backup', onPress: () => navigation.navigate('PhotoBackup') }
-            : null
-        }
-      />
-      <Banner
-        icon="lock-open"
-        title="Keep it somewhere private"
-        message="The file isn’t encrypted, so anyone who has it can read it."
-      />
+      <ListGroup>
+        <ListRow
+          icon="images"
+          title="Image files aren’t included"
+          subtitle="Only each photo’s date, album and note. Use photo backup to move the images."
+          hasChevron
+          onPress={() => navigation.navigate('PhotoBackup')}
+        />
+        <ListRow
+          icon="lock-open"
+          iconColor="pro"
+          title="Keep it somewhere private"
+          subtitle="The file isn’t encrypted, so anyone who has it can read it."
+        />
+      </ListGroup>
     </Screen>
   );
 }

@@ -7,7 +7,8 @@ import { ImportResult } from './components/ImportResult';
 import { useImportFlow } from './useImportFlow';
 
 export function ImportScreen() {
-  const { preview, progress, errorMessage, isDone, chooseFile, confirmImport } = useImportFlow();
+  const flow = useImportFlow();
+  const { preview, progress, errorMessage, isDone, chooseFile } = flow;
   const showSnackbar = useSnackbar();
 
   usePreventRemove(progress?.stage === 'saving', () =>
@@ -21,14 +22,7 @@ export function ImportScreen() {
     return <ImportResult plan={preview.plan} />;
   }
   if (preview) {
-    return (
-      <ImportPreview
-        preview={preview}
-        errorMessage={errorMessage}
-        onConfirm={confirmImport}
-        onChooseFile={chooseFile}
-      />
-    );
+    return <ImportPreview flow={flow} />;
   }
   return <ImportIntro errorMessage={errorMessage} onChooseFile={chooseFile} />;
 }

@@ -11,6 +11,8 @@ export function useImportFlow() {
   const [preview, setPreview] = useState(null);
   const [progress, setProgress] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
+  // Her answer for a file that states no unit, and otherwise null.
+  const [weightUnit, setWeightUnit] = useState(null);
   const [isDone, setIsDone] = useState(false);
   const runningStepRef = useRef(null);
 
@@ -36,6 +38,7 @@ export function useImportFlow() {
   function chooseFile() {
     return runStep(async (options) => {
       setPreview(null);
+      setWeightUnit(null);
       const pickedDocument = await pickImportDocument();
       if (pickedDocument) {
         setPreview({ ...pickedDocument, ...(await prepareImport(pickedDocument.text, options)) });
@@ -43,8 +46,7 @@ export function useImportFlow() {
     });
   }
 
-  /** `weightUnit` is her answer for a file that states no unit, and otherwise null. */
-  function confirmImport(weightUnit) {
+  function confirmImport() {
     return runStep(async (options) => {
       const { file } =
         weightUnit === preview.file.assumedUnit
@@ -55,5 +57,14 @@ export function useImportFlow() {
     });
   }
 
-  return { preview, progress, errorMessage, isDone, chooseFile, confirmImport };
+  return {
+    preview,
+    progress,
+    errorMessage,
+    isDone,
+    weightUnit,
+    setWeightUnit,
+    chooseFile,
+    confirmImport,
+  };
 }

@@ -33,6 +33,11 @@ export function WelcomeScreen({ navigation, route }) {
     }
   }
 
+  function openImport() {
+    navigation.setParams({ completedAction: null });
+    navigation.navigate('Import');
+  }
+
   const footer = (
     <>
       <Touchable
@@ -52,22 +57,14 @@ export function WelcomeScreen({ navigation, route }) {
       </Touchable>
       {isSubmitted && !isAccepted && <FieldError message="Please accept this to continue." />}
       <Button label="Get started" onPress={startQuestions} />
-      <Button
-        label="Import my data"
-        variant="text"
-        isCompact
-        onPress={() => navigation.navigate('Import')}
-      />
+      <Button label="Import my data" variant="text" isCompact onPress={openImport} />
     </>
   );
 
   return (
     <Screen footer={footer}>
       <View style={styles.content}>
-        <WelcomeNotices
-          hasImportedData={hasCycles || hasImportedProfile}
-          hasDeletedData={route.params?.hasDeletedData}
-        />
+        <WelcomeNotices completedAction={route.params?.completedAction} />
         <Logo size={isShortScreen ? 72 : 152} />
         <View style={styles.heading}>
           <AppText variant="display" role="heading" align="center">

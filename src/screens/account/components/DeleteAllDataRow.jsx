@@ -47,7 +47,7 @@ export function DeleteAllDataRow() {
       await deleteAllData();
       navigation.reset({
         index: 0,
-        routes: [{ name: 'Welcome', params: { hasDeletedData: true } }],
+        routes: [{ name: 'Welcome', params: { completedAction: 'deletion' } }],
       });
     } catch {
       showSnackbar({ message: 'Some of your data couldn’t be deleted. Please try again.' });

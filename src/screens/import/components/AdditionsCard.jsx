@@ -1,10 +1,8 @@
-import { RecordCountList } from '../../../components/data/RecordCountList';
+import { PROFILE_ITEM, RecordCountList } from '../../../components/data/RecordCountList';
 import { countRecordsByKind } from '../../../components/data/recordKinds';
 import { AppText, Card } from '../../../components/ui';
 import { formatFullDate } from '../../../domain/dateFormats';
-import { calculateSum, formatCount } from '../../../domain/numbers';
-
-const PROFILE_ITEM = { icon: 'person', label: 'Your profile and settings' };
+import { calculateSum } from '../../../domain/numbers';
 
 function describeDateRange({ startDate, endDate }) {
   return [...new Set([startDate, endDate])].map(formatFullDate).join(' – ');
@@ -13,11 +11,6 @@ function describeDateRange({ startDate, endDate }) {
 export function AdditionsCard({ title, plan }) {
   const { additions, dateRange, profile } = plan;
   const setCount = calculateSum(additions.workouts.map(({ sets }) => sets.length));
-  const footnotes = [
-    setCount > 0 && `${formatCount(setCount, 'set')} in all.`,
-    additions.photos.length > 0 &&
-      'Image files aren’t in an export: photos stay blank until you restore your photo backup.',
-  ].filter(Boolean);
 
   return (
     <Card>
@@ -26,12 +19,12 @@ export function AdditionsCard({ title, plan }) {
       </AppText>
       {dateRange && <AppText variant="section">{describeDateRange(dateRange)}</AppText>}
       <RecordCountList
-        counts={countRecordsByKind(additions)}
+        counts={{ ...countRecordsByKind(additions), sets: setCount }}
         extraItems={profile ? [PROFILE_ITEM] : []}
       />
-      {footnotes.length > 0 && (
+      {additions.photos.length > 0 && (
         <AppText variant="caption" color="muted">
-          {footnotes.join(' ')}
+          Image files aren’t in an export: photos stay blank until you restore your photo backup.
         </AppText>
       )}
     </Card>

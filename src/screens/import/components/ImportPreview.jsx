@@ -21,12 +21,12 @@ const PRO_PROMPTS = {
   },
 };
 
-export function ImportPreview({ preview, errorMessage, onConfirm, onChooseFile }) {
+export function ImportPreview({ flow }) {
+  const { preview, errorMessage, weightUnit, setWeightUnit, chooseFile, confirmImport } = flow;
   const { name, file, plan } = preview;
   const navigation = useNavigation();
   const isOnboarded = useAppStore((state) => state.profile.onboardingDone);
   const isLocked = useIsReadOnly() && plan.needsPro;
-  const [weightUnit, setWeightUnit] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasAdditions =
     plan.profile !== null || Object.values(plan.additions).some((records) => records.length > 0);
@@ -37,7 +37,7 @@ export function ImportPreview({ preview, errorMessage, onConfirm, onChooseFile }
   function submitImport() {
     setIsSubmitted(true);
     if (!isUnitMissing) {
-      onConfirm(weightUnit);
+      confirmImport();
     }
   }
 
@@ -52,7 +52,7 @@ export function ImportPreview({ preview, errorMessage, onConfirm, onChooseFile }
         label="Choose another file"
         variant={hasAdditions ? 'text' : 'primary'}
         isCompact={hasAdditions}
-        onPress={onChooseFile}
+        onPress={chooseFile}
       />
     </>
   );

@@ -21,7 +21,10 @@ export function ImportResult({ plan }) {
       )}
     </>
   ) : (
-    <Button label="Continue" onPress={() => navigation.popTo('Welcome')} />
+    <Button
+      label="Continue"
+      onPress={() => navigation.popTo('Welcome', { completedAction: 'import' })}
+    />
   );
 
   return (

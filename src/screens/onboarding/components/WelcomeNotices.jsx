@@ -1,8 +1,8 @@
 import { Banner } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 
-/** What an import or Delete all data has left on the phone and the server. */
-export function WelcomeNotices({ hasImportedData, hasDeletedData }) {
+/** `completedAction` is `import` or `deletion` if one has just led to the welcome screen. */
+export function WelcomeNotices({ completedAction }) {
   const isRemoteWipePending = useAppStore((state) => state.isRemoteWipePending);
   return (
     <>
@@ -13,10 +13,10 @@ export function WelcomeNotices({ hasImportedData, hasDeletedData }) {
           message="We couldn’t reach the server. Keep Phasewell installed, and open it when you’re online to finish."
         />
       )}
-      {hasImportedData && (
+      {completedAction === 'import' && (
         <Banner tone="success" message="Your history is imported. Accept below to carry on." />
       )}
-      {hasDeletedData && !hasImportedData && !isRemoteWipePending && (
+      {completedAction === 'deletion' && !isRemoteWipePending && (
         <Banner tone="success" message="All your data has been deleted." />
       )}
     </>

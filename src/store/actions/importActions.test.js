@@ -1,0 +1,267 @@
+import { buildCycle, PRO_ENTITLEMENT, PROFILE } from '../../../test/builders';
+import { buildFullState } from '../../../test/buildFullState';
+import {
+  buildExportText,
+  exportText,
+  getPortableRecords,
+  importText,
+} from '../../../test/dataTransfer';
+import { getSkipCounts } from '../../../test/importFiles';
+import { buildEntry } from '../../../test/journalBuilders';
+import { buildMeal } from '../../../test/mealBuilders';
+import { buildPhoto } from '../../../test/photoFixtures';
+import {
+  createTestServices,
+  createTestStore,
+  launchStore,
+  readStoredValues,
+  relaunchStore,
+} from '../../../test/testStore';
+import {
+  buildSet,
+  buildWorkout,
+  CUSTOM_EXERCISE,
+  ROUTINE,
+  SQUAT,
+} from '../../../test/workoutBuilders';
+import { listRecords } from '../../domain/monthlyRecords';
+import { selectAccessLevel } from '../access';
+
+let fullExportText;
+
+beforeAll(async () => {
+  fullExportText = await exportText(await createTestStore({ state: buildFullState() }));
+});
+
+async function importInto(state, text) {
+  const appStore = await createTestStore({ state });
+  const plan = await importText(appStore, text);
+  return {
+    ...appStore.store.getState(),
+    services: appStore.services,
+    plan,
+    skipCounts: getSkipCounts(plan),
+  };
+}
+
+describe('pickImportDocument', () => {
+  it('deletes the picker’s copy', async () => {
+    const { actions, services } = await createTestStore();
+    services.documentPicker.setDocument({ name: 'a.json', text: '{}' });
+
+    expect(await actions.pickImportDocument()).toEqual({ name: 'a.json', text: '{}' });
+    expect(services.documentPicker.countCopies()).toBe(0);
+  });
+
+  it.each([
+    [50_000_001, 'fileTooLarge', 0],
+    [50_000_000, 'unreadableFile', 1],
+  ])('refuses a binary file of %i bytes as %s after %i reads', async (size, kind, readCount) => {
+    const { actions, services } = await createTestStore();
+    const pickedDocument = {
+      size,
+      readText: jest.fn().mockRejectedValue(new Error('Not text')),
+      deleteCopy: jest.fn(),
+    };
+    jest.spyOn(services.documentPicker, 'pickDocument').mockResolvedValue(pickedDocument);
+
+    await expect(actions.pickImportDocument()).rejects.toMatchObject({ kind });
+    expect(pickedDocument.readText).toHaveBeenCalledTimes(readCount);
+    expect(pickedDocument.deleteCopy).toHaveBeenCalled();
+  });
+});
+
+describe('importing a Phasewell export', () => {
+  it.each([
+    ['emptyFile', ''],
+    ['unknownFormat', '{"name":"other"}'],
+    ['truncatedJson', buildExportText().slice(0, -20)],
+    ['truncatedJson', buildExportText({ meals: null })],
+    ['newerVersion', buildExportText({ version: 2, meals: [buildMeal()] })],
+  ])('refuses %s and changes nothing', async (kind, text) => {
+    const appStore = await createTestStore();
+    const expectedValues = await readStoredValues(appStore.services);
+
+    await expect(importText(appStore, text)).rejects.toMatchObject({ kind });
+    expect(await readStoredValues(appStore.services)).toEqual(expectedValues);
+  });
+
+  it('adds nothing on the phone that exported it', async () => {
+    const { plan, skipCounts } = await importInto(buildFullState(), fullExportText);
+
+    expect(Object.values(plan.additions).flat()).toEqual([]);
+    expect(skipCounts).toEqual({ duplicate: 8 });
+  });
+
+  it('never grants Pro', async () => {
+    const text = buildExportText({ entitlement: PRO_ENTITLEMENT, meals: [buildMeal()] });
+
+    expect(selectAccessLevel(await importInto(undefined, text))).toBe('lapsed');
+  });
+
+  it('ignores what belongs to one phone', async () => {
+    const text = buildExportText({
+      profile: { ...PROFILE, photoBackup: true },
+      isAppLockEnabled: true,
+      periodReminder: {},
+      photos: [buildPhoto(1, { remoteId: 'a', uploadState: 'uploaded', uploadedMetadata: 'b' })],
+    });
+
+    expect(await importInto({}, text)).toMatchObject({
+      profile: { photoBackup: false, onboardingDone: false, disclaimerAcceptedAt: null },
+      isAppLockEnabled: false,
+      periodReminder: null,
+      photos: {
+        '2027-01': [
+          { localPath: null, remoteId: null, uploadState: 'none', uploadedMetadata: null },
+        ],
+      },
+    });
+  });
+
+  it('applies the settings before onboarding, and asks permission for their reminders', async () => {
+    const { profile, services } = await importInto({}, fullExportText);
+
+    expect(profile).toMatchObject({ avgCycleLength: 30, weightUnit: 'lb', remindersPeriod: true });
+    expect(await services.notifications.getPermission()).toBe('granted');
+  });
+
+  it('keeps the current settings after onboarding', async () => {
+    expect((await importInto(undefined, fullExportText)).profile).toEqual(PROFILE);
+  });
+
+  it('reports invalid settings', async () => {
+    const text = buildExportText({ profile: { ...PROFILE, avgCycleLength: 99 } });
+
+    expect((await importInto({}, text)).skipCounts).toEqual({ invalidProfile: 1 });
+  });
+
+  it('finishes an active workout at its last set', async () => {
+    const { workouts } = await importInto({}, fullExportText);
+
+    expect(listRecords(workouts)[0]).toMatchObject({
+      status: 'finished',
+      endedAt: '2027-01-09T09:05:00.000Z',
+      sets: [{ weight: 52.5 }],
+    });
+  });
+
+  it('restamps stored and imported records, and keeps updatedAt', async () => {
+    const text = buildExportText({
+      cycles: [buildCycle('2027-01-08', null)],
+      meals: [buildMeal({ time: '13:00', phase: 'luteal' })],
+    });
+    const expectedMeal = { phase: 'menstrual', updatedAt: '2027-01-01T08:00:00.000Z' };
+
+    expect(listRecords((await importInto(buildFullState(), text)).meals)).toMatchObject([
+      expectedMeal,
+      expectedMeal,
+    ]);
+  });
+
+  it.each([
+    ['invalidRecord', { cycles: [null] }],
+    ['invalidRecord', { cycles: [{ id: 'a', startDate: 'soon', endDate: null }] }],
+    ['invalidRecord', { cycles: [buildCycle('2026-01-01', '2026-01-20')] }],
+    ['invalidRecord', { exercises: [7] }],
+    ['invalidRecord', { workouts: [buildWorkout('2027-01-02', [buildSet(SQUAT, 50, 0)])] }],
+    ['invalidRecord', { journalEntries: [buildEntry('2027-02-30')] }],
+    ['invalidRecord', { photos: [buildPhoto(2, { id: '../photo' })] }],
+    ['futureDate', { journalEntries: [buildEntry('2027-01-12')] }],
+    ['overlappingPeriod', { cycles: [buildCycle('2027-01-01')] }],
+    ['dateHasEntry', { journalEntries: [buildEntry('2027-01-08', { id: 'other' })] }],
+    ['routineNameInUse', { routines: [{ ...ROUTINE, id: 'other' }] }],
+  ])('skips one record as %s and adds the rest (%#)', async (kind, fields) => {
+    const text = buildExportText({ ...fields, meals: [buildMeal({ time: '13:00' })] });
+    const { plan, skipCounts } = await importInto(buildFullState(), text);
+
+    expect(skipCounts).toEqual({ [kind]: 1 });
+    expect(Object.values(plan.additions).flat()).toMatchObject([{ time: '13:00' }]);
+  });
+
+  it('closes an open period of an old export when later ones are stored', async () => {
+    const text = buildExportText({ cycles: [buildCycle('2026-12-02', null)] });
+    const { cycles, skipCounts } = await importInto(undefined, text);
+
+    expect(cycles[0]).toMatchObject({ startDate: '2026-12-02', endDate: '2026-12-06' });
+    expect(skipCounts).toEqual({ missingEnd: 1 });
+  });
+
+  it('redirects sets to a stored exercise of the same name', async () => {
+    const exercise = { ...CUSTOM_EXERCISE, id: 'other', name: 'SLED PUSH' };
+    const text = buildExportText({
+      exercises: [exercise],
+      workouts: [buildWorkout('2026-11-02', [buildSet(exercise, 40, 5)])],
+    });
+    const { customExercises, workouts } = await importInto(buildFullState(), text);
+
+    expect(customExercises).toEqual([CUSTOM_EXERCISE]);
+    expect(workouts['2026-11'][0].sets[0].exerciseId).toBe('custom-1');
+  });
+
+  it('keeps a month small enough for Android to read', async () => {
+    const workouts = Array.from({ length: 1000 }, (_, index) =>
+      buildWorkout('2026-11-02', undefined, { id: `workout-${index}`, note: 'n'.repeat(2000) }),
+    );
+    const { services, skipCounts } = await importInto(undefined, buildExportText({ workouts }));
+
+    expect(Object.keys(skipCounts)).toEqual(['monthFull']);
+    expect((await launchStore(services)).store.getState().isHydrated).toBe(true);
+  });
+
+  it('fails on a full disk, and completes when repeated', async () => {
+    const appStore = await createTestStore();
+    appStore.services.keyValueStorage.setMode('diskFull');
+    await expect(importText(appStore, fullExportText)).rejects.toMatchObject({
+      kind: 'writeFailed',
+    });
+    appStore.services.keyValueStorage.setMode('working');
+    await importText(appStore, fullExportText);
+
+    expect(listRecords((await relaunchStore(appStore)).store.getState().meals)).toHaveLength(1);
+  });
+
+  it.each([1, 2, 3, 4, 5, 6, 7, 8, 9])(
+    'completes when repeated after only %i writes',
+    async (writeCount) => {
+      const expectedStore = await createTestStore({ state: {} });
+      await importText(expectedStore, fullExportText);
+      const services = await createTestServices({ state: {} });
+      const setItem = jest.fn((key, text) =>
+        setItem.mock.calls.length > writeCount
+          ? Promise.reject(new Error('Interrupted'))
+          : services.keyValueStorage.setItem(key, text),
+      );
+      const interruptedStore = await launchStore({
+        ...services,
+        keyValueStorage: { ...services.keyValueStorage, setItem },
+      });
+      await expect(importText(interruptedStore, fullExportText)).rejects.toThrow();
+
+      const appStore = await launchStore(services);
+      await importText(appStore, fullExportText);
+
+      expect(getPortableRecords(appStore)).toEqual(getPortableRecords(expectedStore));
+    },
+  );
+
+  it('reports progress whenever it has blocked the thread for 50 ms', async () => {
+    const appStore = await createTestStore();
+    let monotonicMs = 0;
+    jest
+      .spyOn(appStore.services.clock, 'getMonotonicMs')
+      .mockImplementation(() => (monotonicMs += 25));
+    const onProgress = jest.fn();
+    await appStore.actions.prepareImport(fullExportText, { onProgress });
+
+    expect(onProgress.mock.calls.map(([{ fraction }]) => fraction)).toEqual([
+      0, 0.25, 0.5, 0.75, 1,
+    ]);
+  });
+
+  it('stops checking when its signal is aborted', async () => {
+    await expect(
+      importText(await createTestStore(), fullExportText, { signal: AbortSignal.abort() }),
+    ).rejects.toThrow('aborted');
+  });
+});

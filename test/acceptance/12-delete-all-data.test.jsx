@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { PROFILE } from '../builders';
+import { buildFullState } from '../buildFullState';
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from '../renderApp';
+import { readStoredValues } from '../testStore';
+
+async function openDialog() {
+  await pressButton('Account');
+  await pressButton('Delete all data');
+}
+
+describe('acceptance check 12: Delete all data', () => {
+  it('returns to onboarding and leaves the gallery empty', async () => {
+    await renderApp({ state: buildFullState() });
+    await openDialog();
+    await pressButton('Delete everything');
+    expect(await screen.findByText('All your data has been deleted.')).toBeOnTheScreen();
+
+    await pressControl('checkbox', 'I understand and accept');
+    for (const name of [
+      'Get started',
+      'Monday, 4 January',
+      'Continue',
+      'Continue',
+      'Finish',
+      'Close',
+      'Gallery',
+    ]) {
+      await pressButton(name);
+    }
+
+    expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('lists what goes, and says that the subscription continues', async () => {
+    await renderApp({ state: buildFullState() });
+    await openDialog();
+
+    for (const text of [
+      '1 period',
+      '2 workouts',
+      '1 meal',
+      '1 journal entry',
+      '1 photo',
+      /subscription continues/,
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('deletes nothing if she cancels', async () => {
+    const services = await renderApp({ state: buildFullState() });
+    const expectedValues = await readStoredValues(services);
+    await openDialog();
+    await pressButton('Cancel');
+
+    expect(await readStoredValues(services)).toEqual(expectedValues);
+  });
+
+  it('says that the remote wipe is pending', async () => {
+    const state = buildFullState({ profile: { ...PROFILE, photoBackup: true }, photos: {} });
+    const services = await renderApp({ state });
+    services.backupApi.setFailure('offline');
+    await openDialog();
+    await pressButton('Delete everything');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Your photo backup isn’t deleted yet')).toBeOnTheScreen();
+  });
+
+  it('removes a pending Undo', async () => {
+    await renderApp({ state: buildFullState() });
+    await openTab('Eat');
+    await pressButton(/Chicken wrap/);
+    await pressButton('Delete meal');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await openDialog();
+    await pressButton('Delete everything');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
