@@ -12,7 +12,7 @@ function getButtonLabel({ storedEntry, hasDraft, isReadOnly }) {
   if (!storedEntry) {
     return 'Write today’s entry';
   }
-  return isReadOnly ? 'Read today’s entry' : 'Add to today’s entry';
+  return isReadOnly ? 'Read today’s entry' : 'Edit today’s entry';
 }
 
 /** Returns today's `storedEntry`, its `promptText`, and the `buttonProps` that open the editor. */
