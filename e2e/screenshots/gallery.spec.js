@@ -99,3 +99,18 @@ test('gallery restore', async ({ app, page }) => {
   await app.pressButton('Try again');
   await app.captureScreen('gallery-restore-finished', 'Your photos are back');
 });
+
+test('gallery records without files', async ({ app, page }) => {
+  await app.loadScenario('proTenYears');
+  await page.evaluate(async () => {
+    const { services, relaunchApp } = globalThis.devController;
+    const [[key, text]] = await services.keyValueStorage.getItems(['phasewell:photos:2027-01']);
+    const photos = JSON.parse(text).map((photo) => ({ ...photo, localPath: null }));
+    await services.keyValueStorage.setItem(key, JSON.stringify(photos));
+    await relaunchApp();
+  });
+  await app.pressButton('Gallery');
+  await app.captureScreen('gallery-placeholders', 'January 2027');
+  await app.pressButton(/Not on this phone$/);
+  await app.captureScreen('gallery-detail-placeholder', 'Restore photos');
+});

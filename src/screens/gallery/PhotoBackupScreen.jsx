@@ -13,6 +13,7 @@ import { useAppStore } from '../../context/StoreContext';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { BackupProgressCard } from './components/BackupProgressCard';
 import { BackupUnavailable } from './components/BackupUnavailable';
+import { DeleteCopiesButton } from './components/DeleteCopiesButton';
 import { FailedUploadsBanner } from './components/FailedUploadsBanner';
 import { RecoveryCodeCard } from './components/RecoveryCodeCard';
 import { useBackupSwitch } from './useBackupSwitch';
@@ -83,6 +84,7 @@ export function PhotoBackupScreen({ navigation }) {
       <FailedUploadsBanner />
       {isBackupOn && <BackupProgressCard />}
       <RecoveryCodeCard />
+      {!isBackupOn && <DeleteCopiesButton />}
       <SectionTitle title="What backup sends" />
       <ListGroup>
         {PRIVACY_ROWS.map((row) => (

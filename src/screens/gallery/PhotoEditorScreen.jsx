@@ -70,7 +70,9 @@ export function PhotoEditorScreen({ route }) {
         />
       }
     >
-      <PhotoFrame heightFraction={0.28} localPath={initialPhoto.localPath} draftUri={draftUri} />
+      {(draftUri ?? initialPhoto.localPath) && (
+        <PhotoFrame heightFraction={0.28} localPath={initialPhoto.localPath} draftUri={draftUri} />
+      )}
       <Card>
         <FormField form={form} name="takenAt" component={DateField} label="Date" today={today} />
         <FormField form={form} name="album" nextName="note" component={AlbumField} />

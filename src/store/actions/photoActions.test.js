@@ -75,6 +75,20 @@ describe('wipePhotoData', () => {
     expect(await source.listPhotos()).toHaveLength(1);
   });
 
+  it('does not resume a paused restore when it coincides with a foreground', async () => {
+    const { actions, services } = await createPhotoStore();
+    await seedOtherBackup(services, [1]);
+    services.photoFiles.setMode('diskFull');
+    await actions.restoreFromCode(OTHER_PHONE_CODE);
+    await runPendingWork();
+    services.photoFiles.setMode('working');
+    const releaseDownload = deferNextCall(services.backupApi, 'downloadPhoto');
+    await Promise.all([actions.resumePhotoRestore(), actions.wipePhotoData()]);
+    await releaseDownload();
+
+    expect(services.photoFiles.listFiles()).toEqual([]);
+  });
+
   it('has nothing pending if backup was never on', async () => {
     const app = await createPhotoStore();
     await app.setNetworkMode('offline');

@@ -14,12 +14,15 @@ export function createPhotoRestoreActions(context) {
   const { store, services, storage, secrets } = context;
   /** @type {import('../backup/runRestore').RestoreSource | null} */
   let source = null;
+  // A stored code that was read just before a restore was closed must not reopen it.
+  let canResumeStoredCode = true;
 
   function replaceSource(nextSource) {
     if (source) {
       source.isCancelled = true;
     }
     source = nextSource;
+    canResumeStoredCode = false;
     store.setState({ photoRestore: null });
   }
 
@@ -78,7 +81,7 @@ export function createPhotoRestoreActions(context) {
     const { restoreCode } = await secrets.readSecrets();
     if (store.getState().photoRestore?.status === 'paused') {
       await runRestore(context, source);
-    } else if (restoreCode && !source && services.backupApi) {
+    } else if (restoreCode && canResumeStoredCode && services.backupApi) {
       await runRestore(context, await openSource(restoreCode));
     }
   }

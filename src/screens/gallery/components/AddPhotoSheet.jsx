@@ -29,10 +29,11 @@ export function AddPhotoSheet({ album, onClose }) {
   }
 
   async function selectSource(serviceName, openSource) {
+    const { permission, requestPermission } = permissions[serviceName];
     setSelectedServiceName(serviceName);
     setIsBusy(true);
     await runAction(async () => {
-      if ((await permissions[serviceName].requestPermission()) === 'granted') {
+      if (permission === 'granted' || (await requestPermission()) === 'granted') {
         await openSource();
         onClose();
       }

@@ -97,6 +97,9 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
         style={styles.albums}
         contentContainerStyle={styles.albumsContent}
       >
+        <AppText variant="overline" color="onStage">
+          Album
+        </AppText>
         {listAlbums(photos).map((name) => (
           <StageChip
             key={name}
@@ -132,6 +135,7 @@ const styles = StyleSheet.create({
   countdownText: { fontSize: 96, lineHeight: 116, textAlign: 'center' },
   albums: { flexGrow: 0 },
   albumsContent: {
+    alignItems: 'center',
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,

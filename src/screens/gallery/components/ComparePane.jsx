@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/layout';
-import { PHASE_STYLES } from '../../../constants/phases';
+import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
 import { formatFullDate } from '../../../domain/dateFormats';
 import { usePalette } from '../../../hooks/usePalette';
 import { describePhoto } from '../photoText';
@@ -28,7 +28,7 @@ export function ComparePane({ photo, sideName, isSelected, onPress }) {
       <Row gap="xs" style={styles.details}>
         {phaseStyle && <Icon name={phaseStyle.icon} size={13} color={phaseStyle.color} />}
         <AppText variant="caption" color="onStage" align="center" style={styles.caption}>
-          {phaseStyle ? `${phaseStyle.label} · ${photo.album}` : photo.album}
+          {phaseStyle ? `${getSpokenPhaseName(photo.phase)} · ${photo.album}` : photo.album}
         </AppText>
       </Row>
     </Touchable>

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/layout';
@@ -10,6 +11,7 @@ import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
 
 export function Filmstrip({ photos, selectedId, onSelect }) {
   const palette = usePalette();
+  const [initialIndex] = useState(() => photos.findIndex(({ id }) => id === selectedId));
 
   function renderThumbnail({ item: photo }) {
     const isSelected = photo.id === selectedId;
@@ -42,6 +44,7 @@ export function Filmstrip({ photos, selectedId, onSelect }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         data={photos}
+        initialScrollIndex={Math.max(0, initialIndex - 1)}
         keyExtractor={({ id }) => id}
         renderItem={renderThumbnail}
         contentContainerStyle={styles.content}

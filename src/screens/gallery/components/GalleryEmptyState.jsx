@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState } from '../../../components/ui';
+import { useAppStore } from '../../../context/StoreContext';
 import { useAccessLevel } from '../../../hooks/useAccessLevel';
 import { LockedGrid } from './LockedGrid';
 
 export function GalleryEmptyState({ hasPhotos, onAddPhoto, onClearFilter }) {
   const navigation = useNavigation();
   const accessLevel = useAccessLevel();
+  const hasPreviousBackup = useAppStore((state) => state.hasPreviousBackup);
 
   if (accessLevel === 'free') {
     return <LockedGrid />;
@@ -25,7 +27,7 @@ export function GalleryEmptyState({ hasPhotos, onAddPhoto, onClearFilter }) {
       <EmptyState
         icon="images"
         title="No photos yet"
-        message="Photos you take here stay out of your camera roll."
+        message="Follow your progress with photos that stay out of your camera roll."
         action={{
           label: 'Add your first photo',
           isDisabled: accessLevel === 'lapsed',
@@ -33,7 +35,7 @@ export function GalleryEmptyState({ hasPhotos, onAddPhoto, onClearFilter }) {
         }}
       />
       <Button
-        label="Restore from a backup"
+        label={hasPreviousBackup ? 'Restore your earlier backup' : 'Restore from a backup'}
         variant="text"
         onPress={() => navigation.navigate('PhotoRestore')}
       />

@@ -66,5 +66,5 @@ export function RecoveryCodeCard() {
 
 const styles = StyleSheet.create({
   box: { paddingVertical: spacing.md, borderRadius: radii.field },
-  code: { fontSize: 17, lineHeight: 32, letterSpacing: 1 },
+  code: { fontSize: 17, lineHeight: 32, letterSpacing: 0.3 },
 });
