@@ -8,7 +8,8 @@ import {
 } from '../../../test/photoFixtures';
 import { BackupError } from '../../services/backup/BackupError';
 
-const STORAGE_LATENCY_MS = 10;
+// Storage is either faster or slower than the network.
+const STORAGE_LATENCIES_MS = [10, 300];
 const REQUEST_LATENCY_MS = 100;
 const DRAIN_DURATION_MS = 300_000;
 
@@ -48,7 +49,7 @@ async function launchSlowApp(simulation) {
     keyValueStorage: addLatency(
       services.keyValueStorage,
       ['setItem', 'removeItems'],
-      STORAGE_LATENCY_MS,
+      simulation.storageLatencyMs,
     ),
     backupApi: addLatency(
       services.backupApi,
@@ -116,10 +117,10 @@ const stepArbitrary = fc.record({
   delayMs: fc.constantFrom(0, 15, 35, 80, 170, 400, 3000, 40_000),
 });
 
-async function runSimulation(steps) {
+async function runSimulation(steps, storageLatencyMs) {
   const { services, backup, stopMonitors } = await createBackupStore();
   stopMonitors();
-  const simulation = { services, backup, photoCount: 0, isResponseLost: false };
+  const simulation = { services, backup, storageLatencyMs, photoCount: 0, isResponseLost: false };
   simulation.app = await launchSlowApp(simulation);
   for (const { operationName, index, delayMs } of steps) {
     await OPERATIONS[operationName](simulation, index);
@@ -144,8 +145,9 @@ describe('the backup queue', () => {
   it('leaves the server with exactly the phone’s photos after any interleaving', async () => {
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
-      async (steps) => {
-        const { app, backup, services } = await runSimulation(steps);
+      fc.constantFrom(...STORAGE_LATENCIES_MS),
+      async (steps, storageLatencyMs) => {
+        const { app, backup, services } = await runSimulation(steps, storageLatencyMs);
 
         expect(
           await readPhotosById(await backup.listPhotos(), ({ id }) => backup.downloadPhoto(id)),
