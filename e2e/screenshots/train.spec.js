@@ -62,7 +62,9 @@ test('train session', async ({ app }) => {
   await app.pressButton('How to do Back squat');
   await app.captureScreen('train-how-to', 'Common mistake');
   await app.pressButton('Close');
-  await app.pressButton(/Change rest time/);
+  await app.pressButton('Options for Back squat');
+  await app.captureScreen('train-exercise-menu', 'Remove exercise');
+  await app.pressButton('Rest time');
   await app.captureScreen('train-rest-time', 'Notifications are off');
   await app.pressButton('Done');
   await app.pressButton('Minimise');
@@ -75,6 +77,18 @@ test('train session', async ({ app }) => {
   await app.captureScreen('train-summary', '2 new records');
 });
 
+test('train session after expiry', async ({ app, page }) => {
+  await openTrain(app, 'pro');
+  await app.pressButton('Start routine Upper body');
+  await app.pressControl('checkbox', 'Log Bench press set 1');
+  await page.evaluate(() => {
+    globalThis.devController.services.billing.setSubscription(null);
+    return globalThis.devController.relaunchApp();
+  });
+  await app.pressButton(/^Resume/);
+  await app.captureScreen('train-active-lapsed', 'Weight is assistance');
+});
+
 test('train swipe to delete', async ({ app, page }) => {
   await openTrain(app, 'pro');
   await app.pressButton('Start routine Lower body');
@@ -83,6 +97,7 @@ test('train swipe to delete', async ({ app, page }) => {
   await page.mouse.move(x - 3, y + 20);
   await page.mouse.down();
   await page.mouse.move(x - 160, y + 20, { steps: 10 });
+  await page.screenshot({ path: 'screenshots/train-swipe.390.light.png' });
   await page.mouse.up();
   await expect(checkbox).toBeHidden();
   await app.captureScreen('train-set-deleted', 'Set 4 deleted');

@@ -25,39 +25,44 @@ export function measureSet(set, metric, unit) {
   return METRICS[metric].measure(set, unit);
 }
 
-function calculateImprovement(set, otherSet, metric) {
-  const { measure, sign } = METRICS[metric];
-  return sign * (measure(set, 'kg') - measure(otherSet, 'kg'));
+// A result is `{ workout, set, score }`. A higher score is better, whatever the metric.
+
+/** Ties go to more reps, and then to the earlier workout. */
+function selectBetterResult(best, result) {
+  const difference = result.score - best.score || result.set.reps - best.set.reps;
+  if (difference !== 0) {
+    return difference > 0 ? result : best;
+  }
+  return result.workout !== best.workout && isWorkoutBefore(result.workout, best.workout)
+    ? result
+    : best;
 }
 
-/** A result is `{ workout, set }`. Ties go to more reps, and then to the earlier workout. */
-function selectBestResult(results, metric) {
-  return results.reduce((best, result) => {
-    const difference =
-      calculateImprovement(result.set, best.set, metric) || result.set.reps - best.set.reps;
-    const isBetter =
-      difference === 0 ? isWorkoutBefore(result.workout, best.workout) : difference > 0;
-    return isBetter ? result : best;
+function computeBestResult(entries, metric) {
+  const { measure, sign } = METRICS[metric];
+  let best = null;
+  entries.forEach(({ workout, sets }) => {
+    sets.forEach((set) => {
+      const result = { workout, set, score: sign * measure(set, 'kg') };
+      best = best ? selectBetterResult(best, result) : result;
+    });
   });
+  return best;
 }
 
 const getResultCache = memoizeByReference(() => ({}));
 
-/** Returns the best `{ workout, set }` of non-empty `entries`, cached by their reference. */
+/** Returns the best result of non-empty `entries`, cached by their reference. */
 export function findBestResult(entries, metric) {
   const resultsByMetric = getResultCache(entries);
-  resultsByMetric[metric] ??= selectBestResult(
-    entries.flatMap(({ workout, sets }) => sets.map((set) => ({ workout, set }))),
-    metric,
-  );
+  resultsByMetric[metric] ??= computeBestResult(entries, metric);
   return resultsByMetric[metric];
 }
 
 function findRecordResult(entriesByMonth, metric) {
-  return selectBestResult(
-    entriesByMonth.map((entries) => findBestResult(entries, metric)),
-    metric,
-  );
+  return entriesByMonth
+    .map((entries) => findBestResult(entries, metric))
+    .reduce(selectBetterResult);
 }
 
 function listMetrics(exercise, entriesByMonth) {
@@ -101,15 +106,10 @@ export function listNewRecords({ workout, workouts, customExercises }) {
       return [];
     }
     const entry = { workout, sets: workout.sets.filter((set) => set.exerciseId === exerciseId) };
-    return listExerciseRecords(getExercise(customExercises, exerciseId), [
-      [entry],
-      ...earlierEntries,
-    ])
-      .filter(
-        ({ metric, set }) =>
-          calculateImprovement(set, findRecordResult(earlierEntries, metric).set, metric) >
-          RECORD_TOLERANCE,
-      )
-      .map(({ metric, set }) => ({ metric, set }));
+    const exercise = getExercise(customExercises, exerciseId);
+    return listExerciseRecords(exercise, [[entry], ...earlierEntries]).filter(
+      ({ metric, score }) =>
+        score > findRecordResult(earlierEntries, metric).score + RECORD_TOLERANCE,
+    );
   });
 }

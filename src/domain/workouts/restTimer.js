@@ -3,12 +3,16 @@ import { clampNumber } from '../numbers';
 export const REST_STEP_SECONDS = 15;
 export const REST_DURATION_RANGE = { min: 15, max: 600 };
 
-const IDLE_COUNTDOWN = { endsAt: null, pausedRemainingMs: null, extraSeconds: 0 };
+const IDLE_COUNTDOWN = { endsAt: null, pausedRemainingMs: null, extraSeconds: 0, exerciseId: null };
 
-/** A running timer has `endsAt`, a paused one `pausedRemainingMs`, and an idle one neither. */
+/**
+ * A running timer has `endsAt`, a paused one `pausedRemainingMs`, and an idle one neither.
+ * `exerciseId` is that of the set that started the countdown.
+ */
 const DEFAULT_REST_TIMER = {
   ...IDLE_COUNTDOWN,
-  durationSeconds: 90,
+  defaultSeconds: 90,
+  secondsByExerciseId: {},
   hasRequestedPermission: false,
 };
 
@@ -17,8 +21,12 @@ export function selectRestTimer({ restTimer }) {
   return restTimer ?? DEFAULT_REST_TIMER;
 }
 
-export function getTotalMs({ durationSeconds, extraSeconds }) {
-  return (durationSeconds + extraSeconds) * 1000;
+export function getRestSeconds(timer, exerciseId) {
+  return timer.secondsByExerciseId[exerciseId] ?? timer.defaultSeconds;
+}
+
+export function getTotalMs(timer) {
+  return (getRestSeconds(timer, timer.exerciseId) + timer.extraSeconds) * 1000;
 }
 
 export function getRemainingMs(timer, now) {
@@ -45,8 +53,9 @@ export function resetTimer(timer) {
   return { ...timer, ...IDLE_COUNTDOWN };
 }
 
-export function restartTimer(timer, now) {
-  return runTimer(resetTimer(timer), timer.durationSeconds * 1000, now);
+export function restartTimer(timer, now, exerciseId = timer.exerciseId) {
+  const idleTimer = { ...resetTimer(timer), exerciseId };
+  return runTimer(idleTimer, getTotalMs(idleTimer), now);
 }
 
 /** Starts an idle timer, resumes a paused one and restarts one that has ended. */
@@ -71,9 +80,24 @@ export function extendTimer(timer, now) {
     : { ...extendedTimer, pausedRemainingMs: remainingMs };
 }
 
-/** Sets the default duration. A running countdown keeps its elapsed time; any other is reset. */
-export function setTimerDuration(timer, durationSeconds, now) {
-  const changedTimer = { ...timer, durationSeconds };
+/** An exercise that is set to the default duration follows the default again. */
+function setRestSeconds(timer, { seconds, exerciseId }) {
+  if (!exerciseId) {
+    return { ...timer, defaultSeconds: seconds };
+  }
+  const secondsByExerciseId = { ...timer.secondsByExerciseId, [exerciseId]: seconds };
+  if (seconds === timer.defaultSeconds) {
+    delete secondsByExerciseId[exerciseId];
+  }
+  return { ...timer, secondsByExerciseId };
+}
+
+/**
+ * `setting` is `{ seconds, exerciseId }`; without `exerciseId` it sets the default. A running
+ * countdown keeps its elapsed time, and any other is reset.
+ */
+export function setTimerDuration(timer, setting, now) {
+  const changedTimer = setRestSeconds(timer, setting);
   if (getTimerStatus(timer, now) !== 'running') {
     return resetTimer(changedTimer);
   }

@@ -49,9 +49,28 @@ describe('the rest timer', () => {
     expect(getRemainingMs(restartTimer(extendTimer(RUNNING_TIMER, now), now), now)).toBe(90_000);
   });
 
+  it.each([
+    ['squat', 180_000],
+    ['curl', 90_000],
+  ])('uses the duration of exercise %s', (exerciseId, expectedMs) => {
+    const now = createInstant(30);
+    const timer = setTimerDuration(RUNNING_TIMER, { seconds: 180, exerciseId: 'squat' }, now);
+
+    expect(getRemainingMs(restartTimer(timer, now, exerciseId), now)).toBe(expectedMs);
+  });
+
+  it('stores no duration for an exercise that is set to the default', () => {
+    const timer = { ...RUNNING_TIMER, secondsByExerciseId: { squat: 180 } };
+    const setting = { seconds: 90, exerciseId: 'squat' };
+
+    expect(setTimerDuration(timer, setting, createInstant(30)).secondsByExerciseId).toEqual({});
+  });
+
   it('keeps the elapsed time when the duration changes', () => {
     const now = createInstant(30);
 
-    expect(getRemainingMs(setTimerDuration(RUNNING_TIMER, 180, now), now)).toBe(150_000);
+    expect(getRemainingMs(setTimerDuration(RUNNING_TIMER, { seconds: 180 }, now), now)).toBe(
+      150_000,
+    );
   });
 });

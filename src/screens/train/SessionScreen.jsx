@@ -33,7 +33,7 @@ export function SessionScreen() {
     [runAction, updateActiveWorkout],
   );
   const handleSetLogged = useCallback(
-    () => runAction(startRestAfterSet),
+    (exerciseId) => runAction(() => startRestAfterSet(exerciseId)),
     [runAction, startRestAfterSet],
   );
   const updateDetails = (changes) => runAction(() => updateActiveWorkout(() => changes));

@@ -140,6 +140,16 @@ describe('the rest timer', () => {
     expect(getTimer()).toHaveTextContent(/1:59/);
   });
 
+  it('starts from the duration set for the exercise', async () => {
+    await pressButton('Options for Back squat');
+    await pressButton('Rest time');
+    await pressControl('radio', '3:00');
+    await pressButton('Done');
+    await logSet();
+
+    expect(getTimer()).toHaveTextContent(/3:00/);
+  });
+
   it('renders no set table on a tick, and one on a keystroke', async () => {
     const fillRows = jest.spyOn(rowRules, 'fillRows');
     await pressButton('Start timer');

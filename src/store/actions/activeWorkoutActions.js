@@ -49,10 +49,12 @@ export function createActiveWorkoutActions(context) {
   }
 
   /** Records the time of a set that has just been logged, and restarts the rest timer. */
-  function startRestAfterSet() {
+  function startRestAfterSet(exerciseId) {
     const now = clock.getNow();
     updateActiveWorkout(() => ({ lastSetAt: now.toISOString() }));
-    store.setState((state) => ({ restTimer: restartTimer(selectRestTimer(state), now) }));
+    store.setState((state) => ({
+      restTimer: restartTimer(selectRestTimer(state), now, exerciseId),
+    }));
   }
 
   function buildEndedState() {

@@ -20,7 +20,7 @@ export function createRestTimerActions({ store, services }) {
     pauseRestTimer: () => updateTimer(pauseTimer),
     resetRestTimer: () => updateTimer(resetTimer),
     extendRestTimer: () => updateTimer(extendTimer),
-    setRestDuration: (seconds) =>
-      updateTimer((timer, now) => setTimerDuration(timer, seconds, now)),
+    setRestDuration: (seconds, exerciseId) =>
+      updateTimer((timer, now) => setTimerDuration(timer, { seconds, exerciseId }, now)),
   };
 }

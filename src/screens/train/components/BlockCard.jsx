@@ -9,6 +9,7 @@ import { insertAt, removeById, updateById } from '../../../domain/workouts/lists
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from '../hooks/useExercise';
 import { HowToSheet } from './HowToSheet';
+import { RestDurationSheet } from './RestDurationSheet';
 import { SetTable } from './SetTable';
 
 export const BlockCard = memo(function BlockCard({
@@ -44,6 +45,7 @@ export const BlockCard = memo(function BlockCard({
       icon: 'trending-up',
       onPress: () => navigation.navigate('ExerciseProgress', { exerciseId: block.exerciseId }),
     },
+    { label: 'Rest time', icon: 'timer', onPress: () => setOpenSheet('restTime') },
     {
       label: 'Move up',
       icon: 'arrow-up',
@@ -99,6 +101,7 @@ export const BlockCard = memo(function BlockCard({
         onSetLogged={onSetLogged}
       />
       {openSheet === 'howTo' && <HowToSheet exercise={exercise} onClose={closeSheet} />}
+      {openSheet === 'restTime' && <RestDurationSheet exercise={exercise} onClose={closeSheet} />}
       {openSheet === 'menu' && (
         <MenuSheet title={exercise.name} items={menuItems} onClose={closeSheet} />
       )}

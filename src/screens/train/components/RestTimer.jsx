@@ -85,7 +85,7 @@ export function RestTimer() {
       <LinearProgress
         fraction={status === 'idle' ? 0 : (remainingSeconds * 1000) / getTotalMs(timer)}
       />
-      {isSheetOpen && <RestDurationSheet timer={timer} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <RestDurationSheet onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }

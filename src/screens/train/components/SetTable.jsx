@@ -26,7 +26,7 @@ export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged
     changeRow(filledRow, { ...filledRow, isLogged: true });
     Keyboard.dismiss();
     haptics.playSuccess();
-    onSetLogged?.();
+    onSetLogged?.(block.exerciseId);
   }
 
   function deleteRow(row, index) {
