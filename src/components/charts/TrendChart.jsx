@@ -13,7 +13,7 @@ const INSET = 10;
 const GRID_Y_POSITIONS = [INSET, HEIGHT / 2, HEIGHT - INSET];
 
 // On a narrower axis, one rep more or less would look like a large swing.
-const MIN_AXIS_SPAN_RATIO = 0.2;
+const MIN_AXIS_SPAN_RATIO = 0.1;
 
 /** Returns three evenly spaced integers that enclose `values`, highest first. */
 function calculateTicks(values) {

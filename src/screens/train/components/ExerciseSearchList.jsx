@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -33,6 +33,7 @@ export function ExerciseSearchList({
   onCreate,
 }) {
   const isReadOnly = useIsReadOnly();
+  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState(null);
   const deferredQuery = useDeferredValue(query.trim());
@@ -44,6 +45,10 @@ export function ExerciseSearchList({
     );
     return buildItems(matches, featuredIds, featuredTitle);
   }, [searchExercises, deferredQuery, muscleGroup, featuredIds, featuredTitle]);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [deferredQuery, muscleGroup]);
 
   const createAction = {
     label: 'Create exercise',
@@ -85,8 +90,7 @@ export function ExerciseSearchList({
         </ChipScroller>
       </View>
       <ScreenList
-        // New results start at the top.
-        key={`${muscleGroup}:${deferredQuery}`}
+        ref={listRef}
         data={items}
         keyExtractor={({ exercise }) => exercise.id}
         renderItem={renderItem}

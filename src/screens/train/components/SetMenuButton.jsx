@@ -33,7 +33,7 @@ export function SetMenuButton({
         onPress={() => setIsMenuOpen(true)}
         style={styles.button}
       >
-        <AppText variant="row" color="primary" isTabular>
+        <AppText variant="row" color={isDisabled ? 'text' : 'primary'} isTabular>
           {setNumber}
         </AppText>
         {unit !== blockUnit && (
@@ -50,5 +50,10 @@ export function SetMenuButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 1,
+  },
 });

@@ -62,8 +62,8 @@ export function SetTableHeading({ block, isReadOnly, updateBlock }) {
           onPress={switchUnit}
           style={styles.unitButton}
         >
-          <ColumnLabel color="primary">{block.unit}</ColumnLabel>
-          <Icon name="swap-horizontal" size={13} color="primary" />
+          <ColumnLabel color={isReadOnly ? 'muted' : 'primary'}>{block.unit}</ColumnLabel>
+          {!isReadOnly && <Icon name="swap-horizontal" size={13} color="primary" />}
         </Touchable>
       }
       reps={<ColumnLabel>Reps</ColumnLabel>}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    opacity: 1,
   },
 });
