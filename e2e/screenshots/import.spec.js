@@ -1,4 +1,5 @@
 import { test } from '../appFixture';
+import { openBackupScreen, readRecoveryCode, turnOnBackup } from '../gallerySteps';
 import { chooseFile, downloadExport, getFixturePath, openAccountRow } from '../importSteps';
 
 test('export, delete and import', async ({ app, page }, testInfo) => {
@@ -43,4 +44,20 @@ test('import from another app', async ({ app, page }) => {
   await page.clock.pauseAt(Date.now() + 1000);
   await app.pressButton('Import');
   await app.captureScreen('import-progress', 'Reading the file');
+});
+
+test('deletion while the server does not answer', async ({ app, page }) => {
+  await app.loadScenario('proEmpty');
+  await page.route('**/photos', () => {});
+  await openBackupScreen(app);
+  await turnOnBackup(app);
+  await readRecoveryCode(app);
+  await app.pressButton('Back');
+  await app.pressButton('Delete all data');
+  await page.clock.pauseAt(Date.now() + 1000);
+  await app.pressButton('Delete everything');
+  await page.clock.runFor(500);
+  await app.captureScreen('delete-all-data-running', 'Deleting your data');
+  await page.clock.resume();
+  await app.captureScreen('delete-all-data-pending', 'Your photo backup isn’t deleted yet');
 });

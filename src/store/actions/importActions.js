@@ -23,14 +23,19 @@ function formatUuid(digest) {
   return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }
 
+/** Keeps the reference of an unchanged list, so that it is not written again. */
+function appendItems(items, newItems) {
+  return newItems.length > 0 ? [...items, ...newItems] : items;
+}
+
 function applyPlan(state, { additions, profile }) {
   const nextState = {
     ...state,
     profile: profile ? { ...state.profile, ...profile } : state.profile,
     cycles: sortCycles([...state.cycles, ...additions.cycles]),
     cycleRevision: state.cycleRevision + 1,
-    customExercises: [...state.customExercises, ...additions.customExercises],
-    routines: [...state.routines, ...additions.routines],
+    customExercises: appendItems(state.customExercises, additions.customExercises),
+    routines: appendItems(state.routines, additions.routines),
   };
   for (const name of MONTHLY_FIELD_NAMES) {
     nextState[name] = addRecords(state[name], additions[name]);
