@@ -5,7 +5,7 @@ const PHONES = [
   { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
   { width: 390, height: 844, insets: { top: 44, bottom: 24 } },
 ];
-const LAYOUT_DELAY_MS = 250;
+const LAYOUT_DELAY_MS = 150;
 const DEV_CONTROLS_STYLE =
   '[aria-label="Dev panel"], .__expo_fast_refresh { display: none !important }';
 
@@ -62,6 +62,8 @@ export async function createAppDriver(page) {
       await emulatePhone(phone);
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
+        // The page receives media and size changes with its next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `screenshots/${name}.${phone.width}.${colorScheme}.png` });
       }
