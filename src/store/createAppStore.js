@@ -26,6 +26,9 @@ export function createAppStore(services) {
     isUnlocked: false,
     isAuthenticating: false,
     isPasscodeMissing: false,
+    photoRestore: null,
+    hasPreviousBackup: false,
+    isRemoteWipePending: false,
   };
 
   const store = createStore(
