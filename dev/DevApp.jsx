@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '../src/App';
+import { PaletteProvider } from '../src/context/PaletteContext';
 import { DevPanel } from './panel/DevPanel';
 
 export function DevApp({ controller }) {
@@ -14,7 +15,9 @@ export function DevApp({ controller }) {
   return (
     <View style={styles.root}>
       {launchId !== null && <App key={launchId} services={controller.services} />}
-      <DevPanel controller={controller} />
+      <PaletteProvider>
+        <DevPanel controller={controller} />
+      </PaletteProvider>
     </View>
   );
 }

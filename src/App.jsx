@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { fontAssets } from './constants/typography';
+import { PaletteProvider } from './context/PaletteContext';
 import { ServicesContext } from './context/ServicesContext';
 import { StoreContext } from './context/StoreContext';
 import { AppLockGate } from './navigation/AppLockGate';
@@ -56,12 +57,14 @@ export function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreContext value={appStore}>
-            <StatusBar style="auto" />
-            <AppLockGate>
-              <ErrorBoundary>
-                {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
-              </ErrorBoundary>
-            </AppLockGate>
+            <PaletteProvider>
+              <StatusBar style="auto" />
+              <AppLockGate>
+                <ErrorBoundary>
+                  {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
+                </ErrorBoundary>
+              </AppLockGate>
+            </PaletteProvider>
           </StoreContext>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
-import { useColorScheme } from 'react-native';
-import { palettes } from '../constants/palettes';
+import { useContext } from 'react';
+import { PaletteContext } from '../context/PaletteContext';
 
 export function usePalette() {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return useContext(PaletteContext);
 }
