@@ -35,7 +35,9 @@ test('eat form and food search', async ({ app }) => {
   await app.fillField('Weight', '100');
   await app.captureScreen('eat-food-amount', 'Add to meal');
   await app.pressButton('Add to meal');
-  await app.fillField('Search foods', 'sourdough');
+  await app.fillField('Search foods', '150g chicken');
+  await app.captureScreen('eat-search-amount', 'Chicken breast, cooked');
+  await app.fillField('Search foods', '2 slices of sourdough');
   await app.pressButton('Add Bread, sourdough');
   await app.captureScreen('eat-form-foods', 'Bread, sourdough');
 });

@@ -1,14 +1,13 @@
 import Fuse from 'fuse.js';
 
 const FUZZY_OPTIONS = { threshold: 0.3, ignoreLocation: true, includeScore: true };
-const PENALTIES = { equal: 0, prefix: 1, approximate: 2 };
+const PENALTIES = { equal: 0, prefix: 1, approximate: 2, unmatched: 4 };
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
 export function splitWords(text) {
   const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
   return unaccentedText
     .toLowerCase()
-    .replace(/['’]/g, '')
     .split(/[\s,.()/&+-]+/)
     .filter(Boolean);
 }
@@ -66,11 +65,11 @@ function parseName(name) {
   return { words, wordCount: splitWords(name.split(',')[0]).length + words.length / 10 };
 }
 
-/** Returns the penalty of a parsed name; Infinity if a query word has no match in it. */
-function scoreName({ words, wordCount }, penaltiesByQueryWord) {
+/** Returns the penalty of a parsed name. Each query word without a match adds `missPenalty`. */
+function scoreName({ words, wordCount }, penaltiesByQueryWord, missPenalty) {
   const positionPenalty = penaltiesByQueryWord[0].has(words[0]) ? 0 : 0.1;
   return penaltiesByQueryWord.reduce(
-    (sum, penalties) => sum + Math.min(...words.map((word) => penalties.get(word) ?? Infinity)),
+    (sum, penalties) => sum + Math.min(...words.map((word) => penalties.get(word) ?? missPenalty)),
     positionPenalty + wordCount / 100,
   );
 }
@@ -78,7 +77,7 @@ function scoreName({ words, wordCount }, penaltiesByQueryWord) {
 /**
  * Returns a typo-tolerant `search(query)` over `items`, which have a `name` and optional
  * `aliases`. Query words match in any order, and the closest and shortest name comes first.
- * An empty query returns every item.
+ * An empty query returns every item. With the option `isPartial`, one matching word suffices.
  */
 export function createNameSearch(items) {
   const entries = items.map((item) => ({
@@ -88,7 +87,8 @@ export function createNameSearch(items) {
   const words = new Set(entries.flatMap(({ names }) => names.flatMap((name) => name.words)));
   const vocabulary = createVocabulary([...words]);
 
-  return (query) => {
+  return (query, { isPartial = false } = {}) => {
+    const missPenalty = isPartial ? PENALTIES.unmatched : Infinity;
     const penaltiesByQueryWord = splitWords(query).map((word) => matchWords(vocabulary, word));
     if (penaltiesByQueryWord.length === 0) {
       return items;
@@ -96,9 +96,11 @@ export function createNameSearch(items) {
     return entries
       .map(({ item, names }) => ({
         item,
-        penalty: Math.min(...names.map((name) => scoreName(name, penaltiesByQueryWord))),
+        penalty: Math.min(
+          ...names.map((name) => scoreName(name, penaltiesByQueryWord, missPenalty)),
+        ),
       }))
-      .filter(({ penalty }) => penalty < Infinity)
+      .filter(({ penalty }) => penalty < missPenalty * penaltiesByQueryWord.length)
       .sort((first, second) => first.penalty - second.penalty)
       .map(({ item }) => item);
   };

@@ -46,6 +46,14 @@ describe('createNameSearch', () => {
     expect(searchNames('banana split')).toEqual([]);
   });
 
+  it('ranks by the number of matching words in a partial search', () => {
+    expect(search('warm banana bread', { isPartial: true }).map(({ name }) => name)).toEqual([
+      'Banana bread',
+      'Banana',
+      'Zaatar bread',
+    ]);
+  });
+
   it('returns every item for a blank query', () => {
     expect(searchNames(' ')).toHaveLength(12);
   });

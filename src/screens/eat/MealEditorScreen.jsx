@@ -85,7 +85,7 @@ export function MealEditorScreen({ route }) {
       {!isReadOnly && (
         <SearchField
           label="Search foods"
-          placeholder={servings.length > 0 ? 'Add another food' : 'Search foods'}
+          placeholder={servings.length > 0 ? 'Add another food' : 'Search foods, like “2 eggs”'}
           value={query}
           onChange={setQuery}
         />

@@ -161,6 +161,14 @@ describe('Food search', () => {
     ]);
   });
 
+  it('adds the amount stated in the query', async () => {
+    await openNewMeal();
+    await fillField('Search foods', '2 eggs');
+    await pressButton('Add Egg');
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('12.4');
+  });
+
   it('keeps a typed name', async () => {
     await openNewMeal();
     await fillField('Name', 'Desk snack');
@@ -208,12 +216,15 @@ describe('Food search', () => {
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('4');
   });
 
-  it('uses a query without results as the name', async () => {
+  it.each([
+    ['without', 'Bibimbap'],
+    ['with', 'Curry'],
+  ])('uses a query %s results as the name of a manual entry', async (_description, query) => {
     await openNewMeal();
-    await fillField('Search foods', 'Bibimbap');
+    await fillField('Search foods', query);
     await pressButton('Enter it myself');
 
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bibimbap');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(query);
   });
 
   it('returns to the typed values on the system back button', async () => {

@@ -14,6 +14,16 @@ export const DIET_STYLES = {
   meat: { label: 'Meat', icon: 'restaurant' },
 };
 
+const FRACTIONS = [
+  { value: 0, symbol: '' },
+  { value: 1 / 4, symbol: '¼' },
+  { value: 1 / 3, symbol: '⅓' },
+  { value: 1 / 2, symbol: '½' },
+  { value: 2 / 3, symbol: '⅔' },
+  { value: 3 / 4, symbol: '¾' },
+];
+const FRACTION_TOLERANCE = 0.01;
+
 /** "P 28 · C 62 · F 14", which wraps as one word. */
 export function formatMacros(macros) {
   return MACRO_STYLES.map(
@@ -32,12 +42,19 @@ export function formatGrams(grams) {
   return `${formatNumber(grams, 1)}\u00a0g`;
 }
 
-/** "1 egg · 50 g", "2 × 1 egg · 100 g", or "70 g" if that is not a whole number of portions. */
-export function formatServing({ food, grams }) {
-  const portionCount = grams / food.portion.grams;
-  if (!Number.isInteger(portionCount)) {
-    return formatGrams(grams);
-  }
-  const multiplier = portionCount === 1 ? '' : `${portionCount} × `;
-  return `${multiplier}${food.portion.label} · ${formatGrams(grams)}`;
+/** "2", "½" or "1½". Returns an empty string if `count` has no such form. */
+function formatMixedNumber(count) {
+  const integerPart = Math.floor(count + FRACTION_TOLERANCE);
+  const fraction = FRACTIONS.find(
+    ({ value }) => Math.abs(count - integerPart - value) <= FRACTION_TOLERANCE,
+  );
+  return fraction ? `${integerPart || ''}${fraction.symbol}` : '';
+}
+
+/** "2 eggs · 100 g", "½ cup · 40 g", or "70 g" if that is no household amount. */
+export function formatServing({ food: { portion }, grams }) {
+  const count = (grams / portion.grams) * portion.count;
+  const countText = formatMixedNumber(count);
+  const unit = count > 1 + FRACTION_TOLERANCE ? portion.pluralUnit : portion.unit;
+  return countText ? `${countText} ${unit} · ${formatGrams(grams)}` : formatGrams(grams);
 }

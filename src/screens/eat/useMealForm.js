@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../context/ServicesContext';
 import { getEarlierDate, toLocalTime } from '../../domain/dates';
-import { applyServingChange, suggestMealName } from '../../domain/meals/foods';
 import { buildMacros } from '../../domain/meals/macros';
 import { mealSchema } from '../../domain/meals/meal';
 import { suggestMealType, TYPICAL_MEAL_TIMES } from '../../domain/meals/mealTimes';
+import { applyServingChange, suggestMealName } from '../../domain/meals/servings';
 import { parseDecimal } from '../../domain/numbers';
 import { useToday } from '../../hooks/useToday';
 

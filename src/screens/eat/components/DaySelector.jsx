@@ -29,7 +29,7 @@ export function DaySelector({ meals, date, maximumDate, onSelect }) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => moveByWeeks(translationX > 0 ? -1 : 1));
+    .onEnd(({ translationX }, isSuccess) => isSuccess && moveByWeeks(translationX > 0 ? -1 : 1));
 
   return (
     <View>

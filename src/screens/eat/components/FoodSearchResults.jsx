@@ -1,9 +1,9 @@
 import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { AppText, EmptyState, ListGroup } from '../../../components/ui';
+import { AppText, Button, EmptyState, ListGroup } from '../../../components/ui';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppStore } from '../../../context/StoreContext';
 import { formatShortDate } from '../../../domain/dateFormats';
-import { createServing, findMatchingFoods } from '../../../domain/meals/foods';
+import { searchServings } from '../../../domain/meals/foodSearch';
 import { searchMealHistory } from '../../../domain/meals/mealHistory';
 import { MealRow } from './MealRow';
 import { ServingRow } from './ServingRow';
@@ -35,7 +35,7 @@ export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterMa
   const deferredQuery = useDeferredValue(query);
   const includesMeals = Boolean(onSelectMeal);
   const servings = useMemo(
-    () => findMatchingFoods(deferredQuery).slice(0, MAX_FOOD_COUNT).map(createServing),
+    () => searchServings(deferredQuery).slice(0, MAX_FOOD_COUNT),
     [deferredQuery],
   );
   const loggedMeals = useMemo(
@@ -46,13 +46,15 @@ export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterMa
   const handleBackPress = useEffectEvent(onClose);
   useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
 
+  const manualAction = { label: 'Enter it myself', variant: 'secondary', onPress: onEnterManually };
+
   if (servings.length === 0 && loggedMeals.length === 0) {
     return (
       <EmptyState
         icon="search"
         title="No foods found"
-        message="Try the name of one food, or enter the figures from the packet."
-        action={{ label: 'Enter it myself', variant: 'secondary', onPress: onEnterManually }}
+        message="Try one food at a time, or enter the figures from the packet."
+        action={manualAction}
       />
     );
   }
@@ -92,6 +94,7 @@ export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterMa
       <ResultGroup title="More foods">
         {servings.slice(leadingFoodCount).map(renderServing)}
       </ResultGroup>
+      <Button {...manualAction} />
       <AppText variant="small" color="muted" align="center">
         Food figures are typical values from the U.S. Department of Agriculture (USDA), FoodData
         Central.

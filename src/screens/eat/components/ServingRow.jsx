@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, Row } from '../../../components/ui';
-import { calculateServingMacros } from '../../../domain/meals/foods';
 import { calculateCalories } from '../../../domain/meals/macros';
+import { calculateServingMacros } from '../../../domain/meals/servings';
 import { formatNumber } from '../../../domain/numbers';
 import { formatServing } from '../mealText';
 

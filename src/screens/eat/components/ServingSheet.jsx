@@ -10,13 +10,13 @@ import {
   Row,
   Stepper,
 } from '../../../components/ui';
+import { roundGrams } from '../../../domain/meals/macros';
 import {
   calculateServingMacros,
   createServing,
-  MAX_SERVING_GRAMS,
+  SERVING_GRAMS_RANGE,
   servingSchema,
-} from '../../../domain/meals/foods';
-import { roundGrams } from '../../../domain/meals/macros';
+} from '../../../domain/meals/servings';
 import { parseDecimal } from '../../../domain/numbers';
 import { formatServing } from '../mealText';
 import { NutritionSummary } from './NutritionSummary';
@@ -52,7 +52,7 @@ function ServingForm({ serving, submitLabel, onSubmit }) {
             value={portionCount}
             unit={portionCount === 1 ? 'portion' : 'portions'}
             min={PORTION_STEP}
-            max={Math.floor(MAX_SERVING_GRAMS / food.portion.grams)}
+            max={Math.floor(SERVING_GRAMS_RANGE.max / food.portion.grams)}
             step={PORTION_STEP}
             onChange={changePortionCount}
           />

@@ -1,27 +1,15 @@
 import { object } from 'yup';
-import FOODS from '../../data/foods.json';
-import { memoizeByReference } from '../memoizeByReference';
 import { createNumberSchema } from '../numbers';
-import { createNameSearch } from '../search';
 import { buildMacros, roundGrams, sumMacros } from './macros';
 import { MAX_MEAL_NAME_LENGTH } from './meal';
 
 // A "serving" is `{ food, grams }`: an amount of one bundled food.
 
-export const MAX_SERVING_GRAMS = 2000;
+export const SERVING_GRAMS_RANGE = { min: 1, max: 2000 };
 
 const PROPER_NOUN_PATTERN = /^(Brazil|Brussels|English|Greek) /;
 
-export const servingSchema = object({
-  grams: createNumberSchema({ min: 1, max: MAX_SERVING_GRAMS }),
-});
-
-// The index is built by the first search instead of at launch.
-const getNameSearch = memoizeByReference(createNameSearch);
-
-export function findMatchingFoods(query) {
-  return getNameSearch(FOODS)(query);
-}
+export const servingSchema = object({ grams: createNumberSchema(SERVING_GRAMS_RANGE) });
 
 /** Returns one household portion of `food`. */
 export function createServing(food) {
