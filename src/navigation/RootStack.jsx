@@ -9,6 +9,7 @@ import { journalRoutes } from '../screens/journal/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
 import { paywallRoutes } from '../screens/paywall/routes';
 import { trainRoutes } from '../screens/train/routes';
+import { ignoreStaleActions } from './ignoreStaleActions';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -35,6 +36,7 @@ export function RootStack() {
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Main' : 'Welcome'}
       screenOptions={{ headerShown: false }}
+      UNSTABLE_router={ignoreStaleActions}
     >
       {ROUTES.map(({ name, component, isModal }) => (
         <Stack.Screen
