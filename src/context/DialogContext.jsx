@@ -10,7 +10,7 @@ const DialogContext = createContext(null);
 
 /**
  * Returns functions that open a dialog and resolve with the answer, or with null (false for a
- * confirmation) if the user cancels:
+ * confirmation) if the user cancels or another dialog is open:
  *
  * - `requestChoice(props)`, with the props of `ConfirmDialog`
  * - `requestConfirmation({ confirmLabel, ...props })`
@@ -65,24 +65,36 @@ function createDialogs(openDialog, DatePicker) {
   return { requestChoice, requestConfirmation, pickDate, pickTime };
 }
 
+/** Returns `openDialog(renderDialog)`, which shows one dialog at a time through `showElement`. */
+function createDialogOpener(showElement) {
+  let closeOpenDialog = null;
+
+  return function openDialog(renderDialog) {
+    // Android's picker cannot be replaced: it reports its result only to its first caller.
+    if (closeOpenDialog) {
+      return Promise.resolve(null);
+    }
+    return new Promise((resolve) => {
+      function closeDialog(result) {
+        if (closeOpenDialog === closeDialog) {
+          closeOpenDialog = null;
+          showElement(null);
+          resolve(result);
+        }
+      }
+      closeOpenDialog = closeDialog;
+      showElement(renderDialog(closeDialog));
+    });
+  };
+}
+
 export function DialogProvider({ children }) {
   const { DatePicker } = useServices();
   const [dialog, setDialog] = useState({ id: 0, element: null });
 
   const dialogs = useMemo(() => {
     const showElement = (element) => setDialog(({ id }) => ({ id: id + 1, element }));
-
-    function openDialog(renderDialog) {
-      return new Promise((resolve) => {
-        function closeDialog(result) {
-          showElement(null);
-          resolve(result);
-        }
-        showElement(renderDialog(closeDialog));
-      });
-    }
-
-    return createDialogs(openDialog, DatePicker);
+    return createDialogs(createDialogOpener(showElement), DatePicker);
   }, [DatePicker]);
 
   return (
