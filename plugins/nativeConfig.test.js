@@ -58,6 +58,10 @@ describe('Android manifest', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
+  it('keeps a left-to-right layout in every locale', () => {
+    expect(application.$['android:supportsRtl']).toBe('false');
+  });
+
   it('refers to the rules that exclude device transfer', () => {
     expect(application.$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
   });
