@@ -13,6 +13,7 @@ import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePermission } from './createFakePermission';
 import { createFakePhotoFiles } from './createFakePhotoFiles';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
+import { createFakeScreenReader } from './createFakeScreenReader';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSystemSettings } from './createFakeSystemSettings';
 import { createFakeWakeLock } from './createFakeWakeLock';
@@ -44,6 +45,7 @@ export function createFakeServices() {
     notifications: createFakeNotifications(),
     photoFiles: createFakePhotoFiles(),
     photoLibrary: createFakePhotoLibrary({ clock }),
+    screenReader: createFakeScreenReader(),
     secureStorage: createFakeSecureStorage(),
     systemSettings: createFakeSystemSettings(),
     wakeLock: createFakeWakeLock(),

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { KeyboardAvoidingLayer } from '../components/ui/KeyboardAvoidingLayer';
 import { Snackbar } from '../components/ui/Snackbar';
+import { useServices } from './ServicesContext';
 
 const DISPLAY_DURATION_MS = 4000;
 const DISPLAY_DURATION_WITH_ACTION_MS = 8000;
@@ -13,22 +14,29 @@ export function useSnackbar() {
 }
 
 export function SnackbarProvider({ children }) {
+  const { screenReader } = useServices();
   const [snackbar, setSnackbar] = useState(null);
 
   useEffect(() => {
     if (!snackbar) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    screenReader.announceMessage(snackbar.message);
     const durationMs = snackbar.action ? DISPLAY_DURATION_WITH_ACTION_MS : DISPLAY_DURATION_MS;
-    const timeoutId = setTimeout(() => setSnackbar(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [snackbar]);
+    const timeoutIdPromise = screenReader
+      .getMessageTimeout(durationMs)
+      .then((timeoutMs) => setTimeout(() => setSnackbar(null), timeoutMs));
+    return () => {
+      timeoutIdPromise.then(clearTimeout);
+    };
+  }, [screenReader, snackbar]);
 
   return (
     <SnackbarContext value={setSnackbar}>
       {children}
-      {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      <KeyboardAvoidingLayer>
+        {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      </KeyboardAvoidingLayer>
     </SnackbarContext>
   );
 }

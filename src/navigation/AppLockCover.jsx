@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Logo } from '../components/Logo';
@@ -22,6 +23,8 @@ export function AppLockCover({ isLocked }) {
 
   return (
     <View aria-modal style={StyleSheet.absoluteFill}>
+      {/* Overrides the style of a covered camera or comparison screen. */}
+      <StatusBar style="auto" />
       <Screen footer={isLocked && <Button label="Unlock" icon="lock-open" onPress={unlockApp} />}>
         <View style={styles.content}>
           <Logo size={112} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
-import { AppText, Icon, Touchable } from '../components/ui';
+import { AppText, Icon, TabList, Touchable } from '../components/ui';
 import { radii, sizes, spacing } from '../constants/layout';
 import { GRAPHIC_MAX_FONT_SCALE } from '../constants/typography';
 import { useServices } from '../context/ServicesContext';
@@ -55,7 +55,7 @@ export function MainTabBar({ state, navigation }) {
   return (
     <>
       <BottomFade height={barStyle.bottom + sizes.tabBar} />
-      <View role="tablist" style={[styles.bar, barStyle]}>
+      <TabList style={[styles.bar, barStyle]}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'muted';
@@ -79,7 +79,7 @@ export function MainTabBar({ state, navigation }) {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </>
   );
 }

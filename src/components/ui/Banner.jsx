@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
 import { applyOpacity } from '../../constants/palettes';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -22,12 +23,15 @@ export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message,
     backgroundColor: applyOpacity(toneColor, 0.1),
     borderColor: applyOpacity(toneColor, 0.2),
   };
+  useAnnouncement([title, message].filter(Boolean).join('. '), {
+    isSilentOnMount: tone !== 'danger',
+  });
 
   return (
     <Row gap="md" style={[styles.banner, colors]}>
       <Icon name={icon} color={color} />
       <Row isWrapping style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
+        <View accessible role="alert" style={styles.text}>
           {title && <AppText variant="label">{title}</AppText>}
           <AppText variant="caption">{message}</AppText>
         </View>

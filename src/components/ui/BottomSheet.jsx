@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../constants/layout';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Row } from './Row';
 
 const DISMISS_DISTANCE = 80;
@@ -43,9 +45,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
           <View style={[styles.handle, { backgroundColor: palette.border }]} />
           <Row>
             <View style={styles.titles}>
-              <AppText variant="section" role="heading" numberOfLines={2}>
-                {title}
-              </AppText>
+              <OverlayTitle numberOfLines={2}>{title}</OverlayTitle>
               {subtitle && (
                 <AppText variant="caption" color="muted">
                   {subtitle}
@@ -56,13 +56,9 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
           </Row>
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <View style={styles.content}>{footer}</View>}
     </Animated.View>
   );

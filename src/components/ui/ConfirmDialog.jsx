@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 /**
  * Opened through `useDialogs`. `choices` are `{ label, value, variant }`, and `details` is an
@@ -31,9 +32,7 @@ export function ConfirmDialog({
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.heading}>
             <IconTile icon={icon} color={isDestructive ? 'danger' : 'primary'} isLarge />
-            <AppText variant="section" role="heading" align="center">
-              {title}
-            </AppText>
+            <OverlayTitle align="center">{title}</OverlayTitle>
           </View>
           <AppText color="muted" align="center">
             {message}

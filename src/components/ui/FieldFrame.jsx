@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { AppText } from './AppText';
 
@@ -17,11 +18,12 @@ export function useFieldBoxStyle({ error, isFocused, isDisabled }) {
 }
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+    <AppText variant="caption" color="danger" role="alert">
       {message}
     </AppText>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 import { usePalette } from '../../hooks/usePalette';
@@ -8,12 +9,14 @@ import { Portal } from './Portal';
 
 function Scrim({ onPress }) {
   const palette = usePalette();
+  // The portal ends at the keyboard, but the scrim continues behind it.
+  const { height } = useSafeAreaFrame();
   const opacity = useAnimatedProgress(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       aria-hidden
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }, animatedStyle]}
+      style={[StyleSheet.absoluteFill, { height, backgroundColor: palette.scrim }, animatedStyle]}
     >
       <Pressable accessible={false} onPress={onPress} style={styles.fill} />
     </Animated.View>
@@ -34,11 +37,9 @@ export function Overlay({ onClose, style, children }) {
   return (
     <Portal>
       <Scrim onPress={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View onAccessibilityEscape={onClose} style={[styles.container, style]}>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={[styles.container, style]}>
+        {children}
+      </View>
     </Portal>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingLayer } from './KeyboardAvoidingLayer';
 
 // Sheets and dialogs are views at the root, not native modals. iOS presents one native modal at
 // a time, and one would appear above the app lock and the snackbar.
@@ -24,16 +25,18 @@ export function PortalHost({ children }) {
       <View collapsable={false} aria-hidden={entries.length > 0} style={styles.content}>
         {children}
       </View>
-      {entries.map(([id, element], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          aria-hidden={index < entries.length - 1}
-          style={StyleSheet.absoluteFill}
-        >
-          {element}
-        </View>
-      ))}
+      <KeyboardAvoidingLayer>
+        {entries.map(([id, element], index) => (
+          <View
+            key={id}
+            collapsable={false}
+            aria-hidden={index < entries.length - 1}
+            style={StyleSheet.absoluteFill}
+          >
+            {element}
+          </View>
+        ))}
+      </KeyboardAvoidingLayer>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/layout';
+import { FormScrollView } from './FormScrollView';
 import { ScreenBackground } from './ScreenBackground';
 
 /** The height above the bottom inset that the floating tab bar covers. */
@@ -43,16 +44,15 @@ export function Screen({
         <View style={styles.fill}>
           <View aria-hidden={Boolean(overlay)} style={[styles.fill, overlay && styles.covered]}>
             {isScrollable ? (
-              <ScrollView
+              <FormScrollView
                 ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
                   styles.content,
                   { paddingBottom: footer ? spacing.xs : bottomPadding },
                 ]}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               children
             )}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useBottomPadding } from './Screen';
 
@@ -12,6 +12,7 @@ export function ScreenList({ header, ...props }) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { usePalette } from '../../hooks/usePalette';
@@ -17,25 +17,22 @@ export function Snackbar({ message, action, onDismiss }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.container]}>
-      <Row gap="lg" style={[styles.snackbar, { backgroundColor: palette.text, marginBottom }]}>
-        <AppText color="page" role="alert" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable onPress={handleActionPress} style={styles.action}>
-            <AppText variant="row" color="page">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </Row>
-    </KeyboardAvoidingView>
+    <Row gap="lg" style={[styles.snackbar, { backgroundColor: palette.text, marginBottom }]}>
+      <AppText color="page" role="alert" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={handleActionPress} style={styles.action}>
+          <AppText variant="row" color="page">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   snackbar: {
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,

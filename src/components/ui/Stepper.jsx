@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 /** Changes `value` by `step` within `min` and `max`. `label` names it for a screen reader. */
 export function Stepper({ label, value, unit, min, max, step = 1, isLarge = false, onChange }) {
+  const valueText = `${value} ${unit}`;
+  useAnnouncement(valueText, { isSilentOnMount: true });
+
   return (
     <Row gap={isLarge ? 'xxl' : 'xs'} style={styles.stepper}>
       <IconButton
@@ -13,7 +17,7 @@ export function Stepper({ label, value, unit, min, max, step = 1, isLarge = fals
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <View accessible aria-live="polite" aria-label={`${value} ${unit}`} style={styles.value}>
+      <View accessible aria-label={valueText} style={styles.value}>
         <AppText variant={isLarge ? 'display' : 'section'} isTabular>
           {value}
         </AppText>

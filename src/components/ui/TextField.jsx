@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { MAX_FONT_SCALE, typography } from '../../constants/typography';
 import { usePalette } from '../../hooks/usePalette';
 import { FieldFrame, useFieldBoxStyle } from './FieldFrame';
+import { RevealInputContext } from './FormScrollView';
 import { Row } from './Row';
 
 /** `onChange` receives the text. Other props, `ref` included, go to the TextInput. */
@@ -23,6 +24,7 @@ export function TextField({
 }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const revealFocusedInput = useContext(RevealInputContext);
   const boxStyle = useFieldBoxStyle({ error, isFocused, isDisabled });
 
   function handleBlur() {
@@ -41,6 +43,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
+          onLayout={props.multiline ? revealFocusedInput : undefined}
           placeholderTextColor={palette.muted}
           cursorColor={palette.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -48,6 +51,7 @@ export function TextField({
             styles.input,
             { color: palette.text },
             props.multiline && styles.multiline,
+            props.multiline && !isDisabled && styles.editableMultiline,
             inputStyle,
           ]}
           {...props}
@@ -69,4 +73,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
+  // The whole input fits above the keyboard, and keeps its cursor visible by scrolling itself.
+  editableMultiline: { maxHeight: 220 },
 });

@@ -30,6 +30,7 @@ export { StackHeader } from './StackHeader';
 export { StatisticRow } from './StatisticRow';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
+export { TabList } from './TabList';
 export { Tag } from './Tag';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';

@@ -15,6 +15,7 @@ import { createNetworkStatus } from './createNetworkStatus';
 import { createNotifications } from './createNotifications';
 import { createPhotoFiles } from './createPhotoFiles';
 import { createPhotoLibrary } from './createPhotoLibrary';
+import { createScreenReader } from './createScreenReader';
 import { createSecureStorage } from './createSecureStorage';
 import { createSystemClock } from './createSystemClock';
 import { createSystemSettings } from './createSystemSettings';
@@ -51,6 +52,7 @@ export function createDeviceServices({ backupUrl } = {}) {
     notifications: createNotifications(),
     photoFiles: createPhotoFiles(),
     photoLibrary: createPhotoLibrary(),
+    screenReader: createScreenReader(),
     secureStorage: createSecureStorage(),
     systemSettings: createSystemSettings(),
     wakeLock: createWakeLock(),
