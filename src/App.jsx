@@ -16,7 +16,6 @@ import { AppShell } from './navigation/AppShell';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { createAppStore } from './store/createAppStore';
 import { startAppLockMonitor } from './store/monitors/appLockMonitor';
-import { startMonitors } from './store/monitors/startMonitors';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -38,10 +37,8 @@ export function App({ services }) {
     readStorage();
   }, [appStore]);
 
-  // Unlike the other monitors, this one also runs when hydration has failed.
+  // Unlike the monitors of `AppShell`, this one also runs on the recovery screen.
   useEffect(() => (isReady ? startAppLockMonitor(appStore) : undefined), [appStore, isReady]);
-
-  useEffect(() => (isHydrated ? startMonitors(appStore) : undefined), [appStore, isHydrated]);
 
   useEffect(() => {
     if (isReady) {
@@ -60,9 +57,13 @@ export function App({ services }) {
             <PaletteProvider>
               <StatusBar style="auto" />
               <AppLockGate>
-                <ErrorBoundary>
-                  {isHydrated ? <AppShell /> : <RecoveryScreen failure={hydrationFailure} />}
-                </ErrorBoundary>
+                {hydrationFailure ? (
+                  <RecoveryScreen failure={hydrationFailure} />
+                ) : (
+                  <ErrorBoundary onError={appStore.actions.reportCrash}>
+                    {isHydrated && <AppShell />}
+                  </ErrorBoundary>
+                )}
               </AppLockGate>
             </PaletteProvider>
           </StoreContext>

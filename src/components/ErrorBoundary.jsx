@@ -1,8 +1,6 @@
 import { Component } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen } from './ui';
 
-/** Replaces a screen that failed to render. Its button mounts `children` again from the start. */
+/** Unmounts `children` and calls `onError` if one of them throws in a render or an effect. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -10,28 +8,11 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch() {
+    this.props.onError();
+  }
+
   render() {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <Screen>
-        <View style={styles.content}>
-          <EmptyState
-            icon="construct"
-            title="Something went wrong"
-            message="That screen couldn’t be shown. Everything you saved is still on this phone."
-            action={{
-              label: 'Back to Phasewell',
-              onPress: () => this.setState({ hasError: false }),
-            }}
-          />
-        </View>
-      </Screen>
-    );
+    return this.state.hasError ? null : this.props.children;
   }
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

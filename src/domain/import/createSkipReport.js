@@ -12,6 +12,7 @@ const JOURNAL_ENTRIES = ['journal entry', 'journal entries'];
 const NAMES = ['name', 'names'];
 const NAMES_OR_NOTES = ['name or note', 'names or notes'];
 const NOTES = ['note', 'notes'];
+const PARTS = ['part', 'parts'];
 const PERIODS = ['period', 'periods'];
 const PROFILES = ['profile', 'profiles'];
 const RECORDS = ['record', 'records'];
@@ -33,6 +34,7 @@ const WORDING_BY_KIND = {
   routineNameInUse: [ROUTINES, 'skipped: you already have one with that name'],
   mergedExercise: [EXERCISES, 'combined with yours of the same name'],
   invalidRecord: [RECORDS, 'skipped: damaged or incomplete'],
+  corruptValue: [PARTS, 'of the file damaged: only the intact records are read'],
   invalidProfile: [PROFILES, 'skipped: the settings can’t be read'],
   monthFull: [RECORDS, 'skipped: more than Phasewell can keep for one month'],
   malformedRow: [ROWS, 'skipped: too many or too few columns'],

@@ -1,3 +1,4 @@
+import { parseJson } from '../json';
 import { DEFAULT_PROFILE } from '../profile';
 import { createSkipReport } from './createSkipReport';
 import { clueBackupFormat, clueMeasurementsFormat } from './formats/clue';
@@ -5,29 +6,31 @@ import { dripFormat } from './formats/drip';
 import { floFormat } from './formats/flo';
 import { hevyFormat } from './formats/hevy';
 import { phasewellFormat } from './formats/phasewell';
+import { phasewellRawFormat } from './formats/phasewellRaw';
 import { strongFormat } from './formats/strong';
 import { createImportError } from './importErrors';
 import { findCsvHeader, readCsvRows } from './readCsv';
 
 // A format has a `source` and a `parse` that returns its fields of the result. A JSON format is
 // recognized by `matchesJson(json)`, and a CSV format by its `requiredColumns`.
-const JSON_FORMATS = [phasewellFormat, clueBackupFormat, clueMeasurementsFormat, floFormat];
+const JSON_FORMATS = [
+  phasewellFormat,
+  phasewellRawFormat,
+  clueBackupFormat,
+  clueMeasurementsFormat,
+  floFormat,
+];
 const CSV_FORMATS = [dripFormat, strongFormat, hevyFormat];
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const XLSX_ENTRY_NAME = 'xl/workbook.xml';
 const JSON_START_PATTERN = /^\s*[[{]/;
 
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw createImportError('truncatedJson');
-  }
-}
-
 function parseJsonFile(text, context) {
   const json = parseJson(text);
+  if (!json) {
+    throw createImportError('truncatedJson');
+  }
   const format = JSON_FORMATS.find(({ matchesJson }) => matchesJson(json));
   if (!format) {
     throw createImportError('unknownFormat');

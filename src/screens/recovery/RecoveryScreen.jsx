@@ -1,12 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, EmptyState, ListGroup, ListRow, Screen } from '../../components/ui';
+import {
+  AppText,
+  Banner,
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Screen,
+} from '../../components/ui';
 import { spacing } from '../../constants/layout';
 import { useActions } from '../../context/StoreContext';
 import { formatMonth } from '../../domain/dateFormats';
 import { parseStorageKey } from '../../store/persistence/storageFormat';
 
 const EXPLANATIONS = {
+  crash: {
+    icon: 'construct',
+    title: 'Something went wrong',
+    message: 'That screen couldn’t be shown. Everything you saved is still on this phone.',
+  },
   unreadable: {
     icon: 'file-tray-full',
     title: 'We couldn’t open your records',
@@ -15,8 +28,7 @@ const EXPLANATIONS = {
   corrupt: {
     icon: 'bandage',
     title: 'Some records can’t be read',
-    message:
-      'Nothing has been changed or deleted. If you continue, we’ll set these aside and open the rest.',
+    message: 'Nothing has been deleted. Continue sets the damaged ones aside and opens the rest.',
   },
   newerVersion: {
     icon: 'arrow-up-circle',
@@ -51,25 +63,26 @@ function CorruptValueRow({ storageKey }) {
   );
 }
 
-/** Shown instead of the app when the stored data cannot be opened. */
+/** Shown instead of the app when the stored data cannot be opened, or after a crash. */
 export function RecoveryScreen({ failure }) {
-  const { hydrateStore, quarantineCorruptValues, shareRawData } = useActions();
-  const [busyAction, setBusyAction] = useState(null);
+  const { reopenApp, quarantineCorruptValues, shareRawData } = useActions();
+  const [busyLabel, setBusyLabel] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
+  const isCorrupt = failure.kind === 'corrupt';
 
   async function runRecoveryAction(label, action) {
-    setBusyAction(label);
+    setBusyLabel(label);
     setErrorMessage(null);
     try {
       await action();
     } catch {
       setErrorMessage('That didn’t work. Check that your phone has free space, then try again.');
     }
-    setBusyAction(null);
+    setBusyLabel(null);
   }
 
-  async function retryHydration() {
-    await hydrateStore();
+  async function retryOpening() {
+    await reopenApp();
     // After a successful retry this screen is no longer shown.
     setErrorMessage('We tried again, with the same result.');
   }
@@ -79,8 +92,8 @@ export function RecoveryScreen({ failure }) {
       <Button
         label={label}
         variant={variant}
-        isBusy={busyAction === label}
-        isDisabled={busyAction !== null}
+        isBusy={busyLabel === label}
+        isDisabled={busyLabel !== null}
         onPress={() => runRecoveryAction(label, action)}
       />
     );
@@ -89,9 +102,9 @@ export function RecoveryScreen({ failure }) {
   const footer = (
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      {renderButton('Retry', 'primary', retryHydration)}
-      {renderButton('Export raw data', 'secondary', shareRawData)}
-      {failure.kind === 'corrupt' && renderButton('Continue', 'text', quarantineCorruptValues)}
+      {isCorrupt && renderButton('Continue', 'primary', quarantineCorruptValues)}
+      {renderButton('Retry', isCorrupt ? 'secondary' : 'primary', retryOpening)}
+      {renderButton('Export raw data', 'text', shareRawData)}
     </>
   );
 
@@ -104,6 +117,10 @@ export function RecoveryScreen({ failure }) {
             <CorruptValueRow key={key} storageKey={key} />
           ))}
         </ListGroup>
+        <AppText variant="caption" color="muted" align="center">
+          A raw export is a copy of your records that you can import later, here or on a new phone.
+          It has no images and isn’t encrypted.
+        </AppText>
       </View>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PROFILE } from '../../../test/builders';
 import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testStore';
 
@@ -40,5 +41,62 @@ describe('RecoveryScreen', () => {
 
     expect(screen.getByText('Please update Phasewell')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  });
+});
+
+describe('RecoveryScreen after a crash', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  it.each([
+    [
+      'the launch repair',
+      { 'phasewell:cycleRevision': '2', 'phasewell:meals:2027-01': '[{"id":"a"},{"id":"a"}]' },
+    ],
+    [
+      'a monitor',
+      {
+        'phasewell:profile': JSON.stringify({
+          ...PROFILE,
+          remindersPeriod: true,
+          reminderTime: '25:00',
+        }),
+      },
+    ],
+    ['a render', { 'phasewell:activeWorkout': '{}' }],
+  ])('finds the malformed value that crashed %s', async (_step, rawValues) => {
+    await renderApp({ rawValues });
+
+    expect(screen.getByText('Some records can’t be read')).toBeOnTheScreen();
+  });
+
+  it('opens the app without the malformed value on Continue', async () => {
+    await renderApp({ rawValues: { 'phasewell:activeWorkout': '{}' } });
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Day 11, Follicular')).toBeOnTheScreen();
+  });
+
+  async function launchWithCrash() {
+    const services = await createTestServices();
+    jest.spyOn(services.notifications, 'subscribeToTaps').mockImplementationOnce(() => {
+      throw new Error('subscribeToTaps failed');
+    });
+    await launchApp(services);
+  }
+
+  it('offers the raw export if no stored value is malformed', async () => {
+    await launchWithCrash();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export raw data' })).toBeEnabled();
+  });
+
+  it('opens the app again on Retry', async () => {
+    await launchWithCrash();
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Day 11, Follicular')).toBeOnTheScreen();
   });
 });

@@ -1,31 +1,66 @@
+import { requireStoredState } from '../backup/backupState';
 import { getClockState } from '../clockState';
-import { quarantineKeys, readRawValues } from '../persistence/recovery';
+import { buildRawExport, listMalformedKeys, quarantineKeys } from '../persistence/recovery';
 import { repairStoredState } from '../persistence/repairStoredState';
 
 export function createStorageActions({ store, services, storage }) {
   const { clock, exportFiles, keyValueStorage } = services;
 
+  /** Opens the recovery screen after an unexpected error, which a malformed value may explain. */
+  function reportCrash() {
+    const corruptKeys = listMalformedKeys(store.getState());
+    const kind = corruptKeys.length > 0 ? 'corrupt' : 'crash';
+    store.setState({ hydrationFailure: { kind, corruptKeys } });
+  }
+
   /** Loads the stored data, or sets `hydrationFailure` and leaves the stored bytes untouched. */
   async function hydrateStore() {
+    storage.disableWrites();
+    store.setState({ isHydrated: false });
     await store.persist.rehydrate();
     if (!store.persist.hasHydrated()) {
       return;
     }
-    storage.enableWrites();
-    const state = repairStoredState(store.getState());
-    store.setState({ ...state, ...getClockState(state.entitlement, clock), isHydrated: true });
+    try {
+      const storedState = store.getState();
+      const state = {
+        ...repairStoredState(storedState),
+        ...getClockState(storedState.entitlement, clock),
+      };
+      storage.enableWrites(storedState);
+      store.setState({ ...state, isHydrated: true });
+    } catch {
+      reportCrash();
+    }
+  }
+
+  /** A hydrated store is not read again, because it may hold changes that are not stored yet. */
+  async function reopenApp() {
+    if (store.getState().isHydrated) {
+      store.setState({ hydrationFailure: null });
+    } else {
+      await hydrateStore();
+    }
   }
 
   async function quarantineCorruptValues() {
     const { corruptKeys } = store.getState().hydrationFailure;
+    await requireStoredState(storage);
     await quarantineKeys(keyValueStorage, corruptKeys, clock.getNow());
     await hydrateStore();
   }
 
   async function shareRawData() {
-    const text = JSON.stringify(await readRawValues(keyValueStorage));
+    const text = JSON.stringify(await buildRawExport(keyValueStorage));
     await exportFiles.shareJson(`phasewell-raw-${store.getState().today}.json`, text);
   }
 
-  return { hydrateStore, quarantineCorruptValues, shareRawData, flushWrites: storage.flushWrites };
+  return {
+    hydrateStore,
+    reportCrash,
+    reopenApp,
+    quarantineCorruptValues,
+    shareRawData,
+    flushWrites: storage.flushWrites,
+  };
 }

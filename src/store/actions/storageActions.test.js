@@ -1,4 +1,9 @@
-import { buildState } from '../../../test/builders';
+import { SCENARIOS } from '../../../dev/scenarios/scenarios';
+import { seedServices } from '../../../dev/scenarios/seedServices';
+import { buildCycle, buildState } from '../../../test/builders';
+import { buildFullState } from '../../../test/buildFullState';
+import { getPortableRecords, importText } from '../../../test/dataTransfer';
+import { getSkipCounts } from '../../../test/importFiles';
 import {
   createTestServices,
   createTestStore,
@@ -11,6 +16,8 @@ import { addRecords, listRecords } from '../../domain/monthlyRecords';
 import { createAppStore } from '../createAppStore';
 
 const TRUNCATED_JSON = '[{"id":"5d0c';
+const INTACT_CYCLE = buildCycle('2026-12-01');
+const TRUNCATED_CYCLES = `[${JSON.stringify(INTACT_CYCLE)},{"id":"5d0c`;
 const corruptMonthOptions = {
   state: buildState({ meals: { '2027-01': [{ id: 'meal', date: '2027-01-02' }] } }),
   rawValues: { 'phasewell:meals:2026-11': TRUNCATED_JSON },
@@ -94,7 +101,63 @@ describe('hydrateStore', () => {
   });
 });
 
+describe('reportCrash', () => {
+  function diagnoseStore({ store, actions }) {
+    actions.reportCrash();
+    return store.getState().hydrationFailure;
+  }
+
+  it.each([
+    ['phasewell:cycles', '[{"id":"a","startDate":"soon","endDate":null,"note":null}]'],
+    ['phasewell:profile', '{"onboardingDone":true}'],
+    ['phasewell:workouts:2026-11', '[{"id":"a","date":"2026-11-02"}]'],
+    ['phasewell:journalDrafts', '{"2027-01-09":null}'],
+  ])('names the malformed value at %s', async (key, text) => {
+    const appStore = await createTestStore({ rawValues: { [key]: text } });
+
+    expect(diagnoseStore(appStore)).toEqual({ kind: 'corrupt', corruptKeys: [key] });
+  });
+
+  it('names no value of six months of records', async () => {
+    const services = await createTestServices();
+    await seedServices(services, SCENARIOS.pro);
+
+    expect(diagnoseStore(await launchStore(services))).toEqual({ kind: 'crash', corruptKeys: [] });
+  });
+
+  it('names no unfinished record, timer, reminder or queue', async () => {
+    const appStore = await createTestStore({ state: buildFullState({ photos: {} }) });
+    appStore.actions.startRestTimer();
+    appStore.actions.updatePeriodReminder();
+    await appStore.actions.enablePhotoBackup();
+
+    expect(diagnoseStore(appStore)).toEqual({ kind: 'crash', corruptKeys: [] });
+  });
+});
+
+describe('reopenApp', () => {
+  it('keeps a change that was not stored before the crash', async () => {
+    const { store, actions, services } = await createTestStore();
+    services.keyValueStorage.setMode('diskFull');
+    actions.saveProfileSettings({ weightUnit: 'lb' });
+    actions.reportCrash();
+    await actions.reopenApp();
+
+    expect(store.getState().profile.weightUnit).toBe('lb');
+  });
+});
+
 describe('quarantineCorruptValues', () => {
+  it.each([
+    ['truncated', TRUNCATED_CYCLES],
+    ['malformed', JSON.stringify([{ startDate: 7 }, INTACT_CYCLE])],
+  ])('keeps the intact records of a %s value', async (_description, text) => {
+    const { store, actions } = await createTestStore({ rawValues: { 'phasewell:cycles': text } });
+    await actions.quarantineCorruptValues();
+
+    expect(store.getState().cycles).toEqual([INTACT_CYCLE]);
+  });
+
   it('moves the value to a corrupt: key', async () => {
     const { actions, services } = await createTestStore(corruptMonthOptions);
     await actions.quarantineCorruptValues();
@@ -134,5 +197,47 @@ describe('shareRawData', () => {
       values: corruptMonthOptions.rawValues,
       unreadableKeys: ['phasewell:routines'],
     });
+  });
+});
+
+describe('importing a raw export', () => {
+  async function importRawExport({ actions, services }) {
+    await actions.shareRawData();
+    const appStore = await createTestStore({ state: {} });
+    const plan = await importText(appStore, services.exportFiles.getSharedFile().text);
+    return { records: getPortableRecords(appStore), skipCounts: getSkipCounts(plan) };
+  }
+
+  it('restores every kind of record', async () => {
+    const appStore = await createTestStore({ state: buildFullState() });
+
+    expect(await importRawExport(appStore)).toEqual({
+      records: getPortableRecords(appStore),
+      skipCounts: {},
+    });
+  });
+
+  it('reports a truncated value and restores its intact records', async () => {
+    const appStore = await createTestStore({ rawValues: { 'phasewell:cycles': TRUNCATED_CYCLES } });
+
+    expect(await importRawExport(appStore)).toMatchObject({
+      records: { cycles: [INTACT_CYCLE] },
+      skipCounts: { corruptValue: 1 },
+    });
+  });
+
+  it('prefers a current record to its quarantined copy', async () => {
+    const appStore = await createTestStore({
+      state: buildState({ cycles: [{ ...INTACT_CYCLE, note: 'Edited' }] }),
+      rawValues: { 'corrupt:1:phasewell:cycles': TRUNCATED_CYCLES },
+    });
+
+    expect((await importRawExport(appStore)).records.cycles).toMatchObject([{ note: 'Edited' }]);
+  });
+
+  it('refuses a newer storage version', async () => {
+    const appStore = await createTestStore({ rawValues: { 'phasewell:formatVersion': '2' } });
+
+    await expect(importRawExport(appStore)).rejects.toMatchObject({ kind: 'newerVersion' });
   });
 });

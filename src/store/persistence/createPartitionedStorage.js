@@ -10,7 +10,7 @@ import { buildStorageKey, listAppKeys, STORAGE_VERSION } from './storageFormat';
  */
 export function createPartitionedStorage({ keyValueStorage, onFailureChange }) {
   const writeQueue = createWriteQueue({ keyValueStorage, onFailureChange });
-  let isWritable = false;
+  // Null while writes are disabled.
   let previousState = null;
 
   return {
@@ -19,14 +19,19 @@ export function createPartitionedStorage({ keyValueStorage, onFailureChange }) {
     },
 
     setItem(_name, { state }) {
-      if (isWritable) {
+      if (previousState) {
         writeQueue.enqueue(planWrites(previousState, state));
+        previousState = state;
       }
-      previousState = state;
     },
 
-    enableWrites() {
-      isWritable = true;
+    /** `storedState` is what the storage holds now. */
+    enableWrites(storedState) {
+      previousState = storedState;
+    },
+
+    disableWrites() {
+      previousState = null;
     },
 
     /**

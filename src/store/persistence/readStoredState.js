@@ -1,3 +1,4 @@
+import { parseJson } from '../../domain/json';
 import {
   INITIAL_STORED_STATE,
   KEY_PREFIX,
@@ -13,14 +14,6 @@ export class StoredDataError extends Error {
     this.name = 'StoredDataError';
     this.kind = kind;
     this.corruptKeys = corruptKeys;
-  }
-}
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }
 

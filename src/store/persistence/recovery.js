@@ -1,15 +1,44 @@
-import { CORRUPT_KEY_PREFIX, listAppKeys } from './storageFormat';
+import { RAW_EXPORT_FORMAT } from '../../domain/export/exportFormat';
+import { extractJsonObjects } from '../../domain/json';
+import { applyWrite } from './createWriteQueue';
+import { planWrites } from './planWrites';
+import {
+  CORRUPT_KEY_PREFIX,
+  INITIAL_STORED_STATE,
+  listAppKeys,
+  parseStorageKey,
+  STORED_FIELDS,
+} from './storageFormat';
+import { hasStoredShape } from './storedShapes';
 
-/** Moves each value to a `corrupt:` key. The timestamp keeps earlier copies of the same key. */
+/** Returns the storage keys of the values in `state` that have the wrong shape. */
+export function listMalformedKeys(state) {
+  return planWrites(INITIAL_STORED_STATE, state)
+    .filter(({ key, value }) => value && !hasStoredShape(parseStorageKey(key).fieldName, value))
+    .map(({ key }) => key);
+}
+
+/** Returns the intact records of `text`, or null if it has none or `key` holds no records. */
+function extractIntactRecords(key, text) {
+  const { fieldName } = parseStorageKey(key);
+  const records = extractJsonObjects(text).filter((record) => hasStoredShape(fieldName, [record]));
+  return records.length > 0 && STORED_FIELDS[fieldName]?.isValid(records) ? records : null;
+}
+
+/**
+ * Copies each value to a `corrupt:` key, then leaves only its intact records at the original key.
+ * The timestamp keeps earlier copies of the same key.
+ */
 export async function quarantineKeys(keyValueStorage, keys, now) {
-  for (const [key, text] of await keyValueStorage.getItems(keys)) {
-    await keyValueStorage.setItem(`${CORRUPT_KEY_PREFIX}${now.getTime()}:${key}`, text ?? '');
-    await keyValueStorage.removeItems([key]);
+  for (const [key, storedText] of await keyValueStorage.getItems(keys)) {
+    const text = storedText ?? '';
+    await keyValueStorage.setItem(`${CORRUPT_KEY_PREFIX}${now.getTime()}:${key}`, text);
+    await applyWrite(keyValueStorage, { key, value: extractIntactRecords(key, text) });
   }
 }
 
 /** Returns the unparsed text of every key. Keys are read singly, so one failure hides no other. */
-export async function readRawValues(keyValueStorage) {
+export async function buildRawExport(keyValueStorage) {
   const values = {};
   const unreadableKeys = [];
   for (const key of await listAppKeys(keyValueStorage)) {
@@ -19,5 +48,5 @@ export async function readRawValues(keyValueStorage) {
       unreadableKeys.push(key);
     }
   }
-  return { values, unreadableKeys };
+  return { format: RAW_EXPORT_FORMAT, values, unreadableKeys };
 }

@@ -4,7 +4,8 @@ export const STORAGE_VERSION = 1;
 export const KEY_PREFIX = 'phasewell:';
 export const CORRUPT_KEY_PREFIX = 'corrupt:';
 
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+export const isObject = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
 const isBoolean = (value) => typeof value === 'boolean';
 const isPositiveInteger = (value) => Number.isInteger(value) && value > 0;
 const isRecordList = (value) => Array.isArray(value) && value.every((record) => record?.id);
@@ -13,6 +14,7 @@ const isRecordList = (value) => Array.isArray(value) && value.every((record) => 
  * The persisted fields of the store, in write order. A kill can interrupt the writes of one
  * update, so a field comes after those that it refers to, and a draft after the collection that
  * it is saved into. `isValid` checks one stored value; for a monthly field, that is one month.
+ * It runs at each launch, so it is shallow; `hasStoredShape` runs after a crash.
  */
 export const STORED_FIELDS = {
   formatVersion: { initialValue: null, isValid: isPositiveInteger },
