@@ -1,8 +1,8 @@
 const { defineConfig } = require('@playwright/test');
-const { execSync } = require('node:child_process');
 const { mkdtempSync, rmSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
+const { findChromiumPath } = require('./e2e/findChromiumPath.cjs');
 
 const PREVIEW_PORT = 8099;
 const BACKUP_PORT_OFFSET = 10_000;
@@ -11,7 +11,6 @@ const previewUrl = process.env.PREVIEW_URL;
 const baseURL = previewUrl ?? `http://localhost:${PREVIEW_PORT}`;
 // Each preview gets its own backup server, apart from that of `npm run dev`.
 const backupPort = String(Number(new URL(baseURL).port) + BACKUP_PORT_OFFSET);
-const chromiumPath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
 
 const previewServer = {
   command: `npx expo export -p web && npx expo serve --port ${PREVIEW_PORT}`,
@@ -58,7 +57,7 @@ module.exports = defineConfig({
     deviceScaleFactor: 2,
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -49,7 +49,7 @@ export function buildFreeState(services, { dayCount = SIX_MONTHS_DAY_COUNT, cycl
  */
 export async function buildSampleState(
   services,
-  { dayCount = SIX_MONTHS_DAY_COUNT, cycleDay } = {},
+  { dayCount = SIX_MONTHS_DAY_COUNT, cycleDay, entryProbability } = {},
 ) {
   const freeState = buildFreeState(services, { dayCount, cycleDay });
   const today = toLocalDate(services.clock.getNow());
@@ -62,7 +62,7 @@ export async function buildSampleState(
     ...freeState,
     ...buildSampleWorkouts({ ...context, random: createRandom(101) }),
     ...buildSampleMeals({ ...context, random: createRandom(211) }),
-    ...buildSampleJournal({ ...context, random: createRandom(307) }),
+    ...buildSampleJournal({ ...context, random: createRandom(307), entryProbability }),
     ...(await buildSamplePhotos({ ...context, random: createRandom(401) })),
   };
 }

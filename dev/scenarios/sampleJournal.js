@@ -1,7 +1,6 @@
 import { addRecords } from '../../src/domain/monthlyRecords';
 import { clampNumber } from '../../src/domain/numbers';
 
-const ENTRY_PROBABILITY = 0.92;
 const MEAN_MOODS = { menstrual: 3.6, follicular: 3.9, ovulatory: 4, luteal: 3, late: 3 };
 const PHASE_TAGS = {
   menstrual: ['Cramps', 'Cramps', 'Cramps', 'Tired', 'Headache'],
@@ -81,10 +80,10 @@ function buildEntry(date, phase, random) {
 }
 
 /** Returns an entry for most days before today, with a somewhat lower mood in the luteal phase. */
-export function buildSampleJournal({ dates, getPhase, random }) {
+export function buildSampleJournal({ dates, getPhase, random, entryProbability = 0.92 }) {
   const entries = dates
     .slice(0, -1)
-    .filter(() => random.drawFraction() < ENTRY_PROBABILITY)
+    .filter(() => random.drawFraction() < entryProbability)
     .map((date) => buildEntry(date, getPhase(date), random));
   return { journalEntries: addRecords({}, entries) };
 }

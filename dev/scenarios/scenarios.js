@@ -19,6 +19,13 @@ async function buildProState(services, options) {
   };
 }
 
+function defineDailyUseScenario(label, dayCount) {
+  return {
+    label,
+    buildState: (services) => buildProState(services, { dayCount, entryProbability: 1 }),
+  };
+}
+
 /** The last period was never ended, and the one two cycles earlier was never logged. */
 function buildMissedLoggingState(services) {
   const { profile, cycles } = buildFreeState(services, { cycleDay: 14 });
@@ -40,10 +47,9 @@ export const SCENARIOS = {
       entitlement: buildEntitlement(services, 365),
     }),
   },
-  proTenYears: {
-    label: 'Pro, ten years',
-    buildState: (services) => buildProState(services, { dayCount: 3653 }),
-  },
+  proOneMonth: defineDailyUseScenario('Pro, one month', 30),
+  proOneYear: defineDailyUseScenario('Pro, one year', 365),
+  proTenYears: defineDailyUseScenario('Pro, ten years', 3653),
   lapsed: {
     label: 'Lapsed',
     buildState: async (services) => ({
