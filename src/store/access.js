@@ -3,9 +3,14 @@ import { hasRecords } from '../domain/monthlyRecords';
 import { RuleError } from '../domain/RuleError';
 import { MONTHLY_FIELD_NAMES } from './persistence/storageFormat';
 
+export function selectHasProRecords(state) {
+  return (
+    state.activeWorkout !== null || MONTHLY_FIELD_NAMES.some((name) => hasRecords(state[name]))
+  );
+}
+
 export function selectAccessLevel(state) {
-  const hasProRecords =
-    state.activeWorkout !== null || MONTHLY_FIELD_NAMES.some((name) => hasRecords(state[name]));
+  const hasProRecords = selectHasProRecords(state);
   return getAccessLevel({ entitlementStatus: state.entitlementStatus, hasProRecords });
 }
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { PRO_ENTITLEMENT } from '../../../test/builders';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 
-async function openFirstQuestion() {
-  await renderApp({ state: {}, now: '2027-01-19T12:00' });
+async function openFirstQuestion(state = {}) {
+  await renderApp({ state, now: '2027-01-19T12:00' });
   await pressControl('checkbox', 'I understand and accept');
   await pressButton('Get started');
 }
@@ -36,5 +37,16 @@ describe('onboarding', () => {
     await pressButton('Increase period length');
 
     expect(screen.getByText(/We’ll log your last period as 4–9 Jan/)).toBeOnTheScreen();
+  });
+
+  it('leads a subscriber from her plan to Today', async () => {
+    await openFirstQuestion({ entitlement: PRO_ENTITLEMENT });
+    await pressButton('Monday, 4 January');
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Finish');
+    await pressButton('Continue');
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 });

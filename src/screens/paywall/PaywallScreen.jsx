@@ -8,19 +8,20 @@ import { PlanStatus } from './components/PlanStatus';
  */
 export function PaywallScreen({ navigation, route }) {
   const entitlementStatus = useAppStore((state) => state.entitlementStatus);
-  const isFromAccount = route.name === 'Subscription';
 
-  if (entitlementStatus === 'active' || entitlementStatus === 'unverified') {
-    return <PlanStatus backButton={isFromAccount ? 'back' : 'close'} />;
+  function closePaywall() {
+    // A purchase can resolve after the user has moved on to another screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (route.params?.shouldGoBack) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Main', { screen: 'Today' });
+    }
   }
-  return (
-    <PlanOffer
-      hasBackButton={isFromAccount}
-      onDone={() =>
-        route.params?.shouldGoBack
-          ? navigation.goBack()
-          : navigation.popTo('Main', { screen: 'Today' })
-      }
-    />
-  );
+
+  const isSubscribed = entitlementStatus === 'active' || entitlementStatus === 'unverified';
+  const Content = isSubscribed ? PlanStatus : PlanOffer;
+  return <Content hasBackButton={route.name === 'Subscription'} onDone={closePaywall} />;
 }

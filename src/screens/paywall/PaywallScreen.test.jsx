@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { buildCollection, buildEntry } from '../../../test/journalBuilders';
+import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 
 async function openPaywall(billingMode) {
   const { billing } = await renderApp();
@@ -91,5 +92,38 @@ describe('PaywallScreen', () => {
     await openSubscription(buildLapsedState());
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Pro ended on \d Jan 2027/);
+  });
+
+  it('tells a lapsed subscriber that her records remain', async () => {
+    const journalEntries = buildCollection(buildEntry('2027-01-02'));
+    await openSubscription(buildLapsedState({ journalEntries }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Your records are all still here/);
+  });
+
+  it('mentions no records to a lapsed subscriber who has none', async () => {
+    await openSubscription(buildLapsedState());
+
+    expect(screen.getByRole('alert')).not.toHaveTextContent(/records/);
+  });
+
+  it('clears the notice of an offline restore once the plans load', async () => {
+    const billing = await openPaywall('offline');
+    await pressButton('Restore');
+    billing.setMode('success');
+    await pressButton('Try again');
+
+    expect(screen.queryByText(/You’re offline/)).toBeNull();
+  });
+
+  it('does not navigate when a purchase resolves after she has left', async () => {
+    const billing = await openPaywall('success');
+    billing.setMode('slow');
+    await pressButton('Subscribe yearly');
+    await pressButton('Not now');
+    await pressButton('Account');
+    await advanceTime(20_000);
+
+    expect(screen.getByText(/^Pro yearly, renews/)).toBeOnTheScreen();
   });
 });

@@ -11,12 +11,17 @@ import { AppText, Banner, Button, Row, Screen, StackHeader } from '../../../comp
 import { spacing } from '../../../constants/layout';
 import { useAppStore } from '../../../context/StoreContext';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { selectHasProRecords } from '../../../store/access';
 import { usePlans } from '../usePlans';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions';
 import { ProFeatureList } from './ProFeatureList';
 
-function selectLapsedTitle(state) {
-  return state.entitlementStatus === 'expired' ? describeSubscription(state) : null;
+function ExpiryBanner() {
+  const title = useAppStore(describeSubscription);
+  const message = useAppStore(selectHasProRecords)
+    ? 'Your records are all still here. Subscribe to add to them again.'
+    : 'Cycle tracking stays free. Subscribe to use everything else again.';
+  return <Banner tone="pro" title={title} message={message} />;
 }
 
 function OfferHeader({ hasBackButton, restoreButton, onDecline }) {
@@ -50,7 +55,7 @@ function SubscribeButton({ plan, pendingRequest, onPress }) {
 }
 
 export function PlanOffer({ hasBackButton, onDone }) {
-  const lapsedTitle = useAppStore(selectLapsedTitle);
+  const hasExpired = useAppStore((state) => state.entitlementStatus === 'expired');
   const isShortScreen = useIsShortScreen();
   const { plans, errorKind, reloadPlans } = usePlans();
   const [chosenPlan, setChosenPlan] = useState(null);
@@ -61,9 +66,14 @@ export function PlanOffer({ hasBackButton, onDone }) {
   });
 
   const selectedPlan = chosenPlan ?? plans?.[0];
-  const notice = errorKind ? BILLING_NOTICES[errorKind] : requestNotice;
+  const notice = requestNotice ?? BILLING_NOTICES[errorKind];
   // The plans must be visible without scrolling, so they move up when space is short.
-  const arePlansFirst = isShortScreen || lapsedTitle !== null;
+  const arePlansFirst = isShortScreen || hasExpired;
+
+  function retryLoading() {
+    setRequestNotice(null);
+    reloadPlans();
+  }
 
   const restoreButton = (
     <Button
@@ -79,7 +89,7 @@ export function PlanOffer({ hasBackButton, onDone }) {
     <>
       {notice && !pendingRequest && <Banner {...notice} />}
       {errorKind ? (
-        <Button label="Try again" onPress={reloadPlans} />
+        <Button label="Try again" onPress={retryLoading} />
       ) : (
         <SubscribeButton
           plan={selectedPlan}
@@ -107,13 +117,7 @@ export function PlanOffer({ hasBackButton, onDone }) {
           Phasewell Pro
         </AppText>
       </View>
-      {lapsedTitle && (
-        <Banner
-          tone="pro"
-          title={lapsedTitle}
-          message="Your records are all still here. Subscribe to add to them again."
-        />
-      )}
+      {hasExpired && <ExpiryBanner />}
       {!arePlansFirst && <ProFeatureList />}
       {plans && <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />}
       {!plans && !errorKind && <PlanOptionsSkeleton />}

@@ -16,7 +16,7 @@ function describeRenewal(entitlement) {
     : `Ends on ${date}. After that, your records stay here to read and export.`;
 }
 
-export function PlanStatus({ backButton }) {
+export function PlanStatus({ hasBackButton, onDone }) {
   const entitlement = useAppStore((state) => state.entitlement);
   const isActive = useAppStore((state) => state.entitlementStatus === 'active');
   const [notice, setNotice] = useState(null);
@@ -32,8 +32,10 @@ export function PlanStatus({ backButton }) {
   const footer = (
     <>
       {notice && <Banner {...notice} />}
+      {!hasBackButton && <Button label="Continue" onPress={onDone} />}
       <Button
         label={isActive ? 'Manage subscription' : 'Check again'}
+        variant={hasBackButton ? 'primary' : 'secondary'}
         isBusy={pendingRequest !== null}
         onPress={handlePress}
       />
@@ -45,7 +47,7 @@ export function PlanStatus({ backButton }) {
 
   return (
     <Screen
-      header={<StackHeader title="Subscription" backButton={backButton} />}
+      header={<StackHeader title="Subscription" backButton={hasBackButton ? 'back' : 'close'} />}
       notice={isActive ? null : <LapsedBanner />}
       footer={footer}
     >
