@@ -11,29 +11,41 @@ const PHYSICAL_TAGS = [
   'Poor sleep',
   'Tender breasts',
 ];
+const BUNDLED_TAGS = [...FEELING_TAGS, ...PHYSICAL_TAGS];
 const SUGGESTED_MONTH_COUNT = 6;
 
 const listMonthTags = memoizeByReference((entries) => [
   ...new Set(entries.flatMap(({ moodTags }) => moodTags)),
 ]);
 
-/** Returns the bundled tags, those of the last six months with entries, and `selectedTags`. */
-export function listTagOptions(journalEntries, selectedTags) {
+/**
+ * Returns the `feeling`, `physical` and `custom` tags to offer, each with its `leadingTags` first.
+ * Custom tags come from `leadingTags` and from the last six months with entries.
+ */
+export function groupTagOptions(journalEntries, leadingTags) {
   const recentTags = listMonths(journalEntries)
     .slice(0, SUGGESTED_MONTH_COUNT)
     .flatMap((month) => listMonthTags(journalEntries[month]));
-  return [...new Set([...FEELING_TAGS, ...PHYSICAL_TAGS, ...recentTags, ...selectedTags])];
+  const tags = [...new Set([...leadingTags, ...BUNDLED_TAGS, ...recentTags])];
+  return {
+    feeling: tags.filter((tag) => FEELING_TAGS.includes(tag)),
+    physical: tags.filter((tag) => PHYSICAL_TAGS.includes(tag)),
+    custom: tags.filter((tag) => !BUNDLED_TAGS.includes(tag)),
+  };
 }
 
-/** Adds the typed `name`, spelt as in `tagOptions` if one of them differs from it only in case. */
-export function addTag(selectedTags, name, tagOptions) {
+/** Returns the typed `name`, spelt as in `knownTags` if one of them differs from it only in case. */
+export function normalizeTag(name, knownTags) {
   const typedTag = name.trim().replace(/\s+/g, ' ');
-  const knownTag = tagOptions.find((tag) => tag.toLowerCase() === typedTag.toLowerCase());
-  return [...new Set([...selectedTags, knownTag ?? typedTag])];
+  return knownTags.find((tag) => tag.toLowerCase() === typedTag.toLowerCase()) ?? typedTag;
+}
+
+export function addTag(selectedTags, tag) {
+  return [...new Set([...selectedTags, tag])];
 }
 
 export function toggleTag(selectedTags, tag) {
   return selectedTags.includes(tag)
     ? selectedTags.filter((selectedTag) => selectedTag !== tag)
-    : [...selectedTags, tag];
+    : addTag(selectedTags, tag);
 }

@@ -1,27 +1,32 @@
 import { buildCollection, buildEntry } from '../../../test/journalBuilders';
-import { addTag, listTagOptions, toggleTag } from './tags';
+import { addTag, groupTagOptions, normalizeTag, toggleTag } from './tags';
 
-describe('listTagOptions', () => {
-  it('ends with the custom tags of recent entries and of the selection', () => {
+describe('groupTagOptions', () => {
+  it('takes the custom tags from leadingTags and from recent entries', () => {
     const journalEntries = buildCollection(
       buildEntry('2026-12-01', { moodTags: ['Calm', 'Travel'] }),
     );
 
-    expect(listTagOptions(journalEntries, ['Exams']).slice(-3)).toEqual([
-      'Tender breasts',
-      'Travel',
-      'Exams',
+    expect(groupTagOptions(journalEntries, ['Exams']).custom).toEqual(['Exams', 'Travel']);
+  });
+
+  it('puts a leading tag first in its group', () => {
+    expect(groupTagOptions({}, ['Poor sleep']).physical.slice(0, 2)).toEqual([
+      'Poor sleep',
+      'Tired',
     ]);
   });
 });
 
-describe('addTag', () => {
+describe('normalizeTag', () => {
   it('reuses the spelling of a known tag', () => {
-    expect(addTag([], ' poor   SLEEP ', ['Poor sleep'])).toEqual(['Poor sleep']);
+    expect(normalizeTag(' poor   SLEEP ', ['Poor sleep'])).toBe('Poor sleep');
   });
+});
 
+describe('addTag', () => {
   it('does not add a selected tag twice', () => {
-    expect(addTag(['Calm'], 'calm', ['Calm'])).toEqual(['Calm']);
+    expect(addTag(['Calm'], 'Calm')).toEqual(['Calm']);
   });
 });
 

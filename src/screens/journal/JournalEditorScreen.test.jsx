@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState } from '../../../test/builders';
+import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
 import { buildCollection, buildEntry } from '../../../test/journalBuilders';
 import {
+  advanceTime,
   fillField,
   openTab,
   pickDate,
@@ -126,11 +127,53 @@ describe('JournalEditorScreen', () => {
     expect(screen.getByText('Long walk')).toBeOnTheScreen();
   });
 
+  it('saves over an entry that Undo restored while the editor was open', async () => {
+    await openEditor(STORED_ENTRY_BUTTON);
+    await pressButton('Delete entry');
+    await pressButton('Write about another day');
+    await pickDate('2027-01-05');
+    await pressButton('Undo');
+    await fillField('Notes', 'Longer walk');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /Longer walk/ })).toBeOnTheScreen();
+  });
+
   it('is read-only for a lapsed subscriber', async () => {
     await openEditor(STORED_ENTRY_BUTTON, buildLapsedState);
 
     expect(screen.getByDisplayValue('Long walk')).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Delete entry' })).toBeDisabled();
+  });
+});
+
+describe('JournalEditorScreen when Pro ends while she writes', () => {
+  beforeEach(async () => {
+    const expiresAt = new Date('2027-01-09T12:05').toISOString();
+    const entitlement = { ...PRO_ENTITLEMENT, expiresAt, willRenew: false };
+    await renderApp({ state: buildProState({ entitlement }) });
+    await pressButton(NEW_ENTRY_BUTTON);
+    await fillField('Notes', 'Half a thought');
+    await advanceTime(5 * 60_000);
+  });
+
+  it('shows the draft read-only', () => {
+    expect(screen.getByDisplayValue('Half a thought')).toBeDisabled();
+  });
+
+  it('returns to the draft after a renewal', async () => {
+    await pressButton('Renew');
+    await pressButton('Subscribe yearly');
+
+    expect(screen.getByDisplayValue('Half a thought')).toBeEnabled();
+  });
+
+  it('keeps the draft if she closes the editor before renewing', async () => {
+    await pressButton('Close');
+    await pressButton('Renew');
+    await pressButton('Subscribe yearly');
+
+    expect(screen.getByRole('button', { name: 'Continue your draft' })).toBeOnTheScreen();
   });
 });

@@ -21,10 +21,14 @@ export function useEntryForm(date, onError) {
   const isReadOnly = useIsReadOnly();
 
   const { storedEntry, initialValues } = useStoredEntry(date);
-  const draft = useAppStore((state) => (isReadOnly ? null : state.journalDrafts[date]));
-  const [id] = useState(() => storedEntry?.id ?? crypto.createUuid());
+  // If Pro ends while the editor is open, the draft stays visible, and leaving keeps it.
+  const [wasOpenedReadOnly] = useState(isReadOnly);
+  const isDraftHidden = isReadOnly && wasOpenedReadOnly;
+  const draft = useAppStore((state) => (isDraftHidden ? null : state.journalDrafts[date]));
+  const [newEntryId] = useState(() => crypto.createUuid());
   const [errors, setErrors] = useState({});
-  const leaveScreen = useLeaveGuard(Boolean(draft), () => actions.discardJournalDraft(date));
+  const hasChanges = Boolean(draft) && !isReadOnly;
+  const leaveScreen = useLeaveGuard(hasChanges, () => actions.discardJournalDraft(date));
   const values = draft ?? initialValues;
 
   function setError(field, { message }) {
@@ -46,7 +50,7 @@ export function useEntryForm(date, onError) {
 
   function saveEntry() {
     runAction(() => {
-      actions.saveJournalEntry({ ...values, id }, date);
+      actions.saveJournalEntry({ ...values, id: storedEntry?.id ?? newEntryId }, date);
       haptics.playSuccess();
       leaveScreen();
     }, setError);
@@ -56,7 +60,7 @@ export function useEntryForm(date, onError) {
     const restoreEntry = () => runAction(() => actions.restoreJournalEntry(storedEntry));
     runAction(() => {
       actions.deleteJournalEntry(storedEntry);
-      showSnackbar({ message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } });
+      showSnackbar({ message: 'Entry deleted.', action: { label: 'Undo', onPress: restoreEntry } });
       leaveScreen();
     });
   }

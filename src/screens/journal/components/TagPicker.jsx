@@ -1,19 +1,33 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, FieldError, Row, Tag } from '../../../components/ui';
+import { View } from 'react-native';
+import { Chip, ChipScroller, FieldError, Row, Tag } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
-import { addTag, listTagOptions, toggleTag } from '../../../domain/journal/tags';
+import { addTag, groupTagOptions, normalizeTag, toggleTag } from '../../../domain/journal/tags';
 import { NewTagSheet } from './NewTagSheet';
 
-export function TagPicker({ values, errors, isDisabled, onChange }) {
+export function TagPicker({ values: { moodTags }, errors, isDisabled, onChange }) {
   const journalEntries = useAppStore((state) => state.journalEntries);
   const [isAdding, setIsAdding] = useState(false);
-  const { moodTags } = values;
-  const tagOptions = listTagOptions(journalEntries, moodTags);
+  // Saved and typed tags lead their rows, to be visible without scrolling. A tap moves no chip.
+  const [leadingTags, setLeadingTags] = useState(moodTags);
+  const tagGroups = groupTagOptions(journalEntries, leadingTags);
 
   function handleAdd(name) {
-    onChange({ moodTags: addTag(moodTags, name, tagOptions) });
+    const tag = normalizeTag(name, Object.values(tagGroups).flat());
+    onChange({ moodTags: addTag(moodTags, tag) });
+    setLeadingTags([tag, ...leadingTags]);
     setIsAdding(false);
+  }
+
+  function renderChip(tag) {
+    return (
+      <Chip
+        key={tag}
+        label={tag}
+        isSelected={moodTags.includes(tag)}
+        onPress={() => onChange({ moodTags: toggleTag(moodTags, tag) })}
+      />
+    );
   }
 
   if (isDisabled) {
@@ -30,23 +44,14 @@ export function TagPicker({ values, errors, isDisabled, onChange }) {
 
   return (
     <View>
-      <Row isWrapping style={styles.chips}>
-        {tagOptions.map((tag) => (
-          <Chip
-            key={tag}
-            label={tag}
-            isSelected={moodTags.includes(tag)}
-            onPress={() => onChange({ moodTags: toggleTag(moodTags, tag) })}
-          />
-        ))}
+      <ChipScroller>{tagGroups.feeling.map(renderChip)}</ChipScroller>
+      <ChipScroller>{tagGroups.physical.map(renderChip)}</ChipScroller>
+      <ChipScroller>
         <Chip label="Add tag" icon="add" onPress={() => setIsAdding(true)} />
-      </Row>
+        {tagGroups.custom.map(renderChip)}
+      </ChipScroller>
       <FieldError message={errors.moodTags} />
       {isAdding && <NewTagSheet onAdd={handleAdd} onClose={() => setIsAdding(false)} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});
