@@ -43,8 +43,12 @@ export function summarizeVolume(workouts, cycles, unit) {
   return summarizeMetric({ metric: 'volume', collection: workouts, cycles, toSamples });
 }
 
-/** Summarizes the meal field `nutrient`, `calories` or `proteinG`, per day that has a meal. */
-export function summarizeNutrient(meals, cycles, nutrient) {
-  const toSamples = (records) => sumByDate(records, nutrient);
+/**
+ * Summarizes the meal field `nutrient`, `calories` or `proteinG`, per day that has a meal. It
+ * excludes `today`, whose total is not complete yet.
+ */
+export function summarizeNutrient({ meals, cycles, today }, nutrient) {
+  const isPast = ({ date }) => date < today;
+  const toSamples = (records) => sumByDate(records.filter(isPast), nutrient);
   return summarizeMetric({ metric: nutrient, collection: meals, cycles, toSamples });
 }

@@ -64,10 +64,23 @@ describe('summarizeNutrient', () => {
       { date: '2027-01-04', phase: 'menstrual', calories: 800, proteinG: 40 },
     );
 
-    expect(summarizeNutrient(meals, CYCLES, nutrient).phases[0]).toEqual({
+    expect(
+      summarizeNutrient({ meals, cycles: CYCLES, today: '2027-01-05' }, nutrient).phases[0],
+    ).toEqual({
       phase: 'menstrual',
       mean: expectedMean,
       count: 2,
     });
+  });
+
+  it('excludes the meals of today', () => {
+    const meals = buildCollection(
+      { date: '2027-01-03', phase: 'menstrual', calories: 2000 },
+      { date: '2027-01-04', phase: 'menstrual', calories: 300 },
+    );
+
+    expect(summarizeNutrient({ meals, cycles: CYCLES, today: '2027-01-04' }, 'calories').mean).toBe(
+      2000,
+    );
   });
 });

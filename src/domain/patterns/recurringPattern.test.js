@@ -73,7 +73,9 @@ describe('the pattern rule', () => {
   it('finds no pattern in the rounding errors of equal values', () => {
     const { collection, cycles } = buildDailyRecords(() => ({ proteinG: 30.1 }));
 
-    expect(summarizeNutrient(collection, cycles, 'proteinG').pattern).toBeNull();
+    expect(
+      summarizeNutrient({ meals: collection, cycles, today: '2027-01-09' }, 'proteinG').pattern,
+    ).toBeNull();
   });
 
   it('compares neither the current cycle nor one longer than 45 days', () => {

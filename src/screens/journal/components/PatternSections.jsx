@@ -9,6 +9,11 @@ import { TagsByPhaseCard } from './TagsByPhaseCard';
 export function PatternSections() {
   const { mood, moodByCycleDay, tagsByPhase, volume, calories, protein, weightUnit } =
     usePatterns();
+  const mealRangeLabel = (
+    <AppText variant="caption" color="muted">
+      Up to yesterday
+    </AppText>
+  );
 
   return (
     <>
@@ -24,7 +29,7 @@ export function PatternSections() {
       )}
       <SectionTitle title="Training" />
       <MetricCard label="Volume per workout" unit={weightUnit} summary={volume} />
-      <SectionTitle title="Eating" />
+      <SectionTitle title="Eating" trailing={mealRangeLabel} />
       <MetricCard label="Average calories" unit="kcal a day" summary={calories} />
       <MetricCard label="Average protein" unit="g a day" summary={protein} />
       <SectionTitle title="What counts as a pattern" />
