@@ -31,6 +31,15 @@ test('a swipe moves the calendar to the next month', async ({ app, page }) => {
   await expect(app.getText('February 2027')).toBeVisible();
 });
 
+test('picking a day on a small phone scrolls its buttons into view', async ({ app, page }) => {
+  await app.loadScenario('missedLogging');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.openTab('Cycle');
+  await app.pressButton(/^Tuesday, 5 January/);
+
+  await expect(app.getText(/^End period$/)).toBeInViewport();
+});
+
 test('the dev panel moves the clock', async ({ page }) => {
   await page.goto('/');
   await page.getByLabel('Dev panel').click();

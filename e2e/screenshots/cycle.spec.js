@@ -10,12 +10,20 @@ test('cycle calendar', async ({ app }) => {
   await app.pressButton(/^Thursday, 28 January/);
   await app.pressButton('Start period');
   await app.captureScreen('cycle-error', 'can’t start in the future');
+  await app.pressButton(/^Saturday, 2 January/);
+  await app.captureScreen('cycle-period-day', 'Edit this period');
 });
 
 test('cycle late', async ({ app }) => {
   await app.loadScenario('late');
   await app.openTab('Cycle');
   await app.captureScreen('cycle-late', 'Today, day 31');
+});
+
+test('cycle long absence', async ({ app }) => {
+  await app.loadScenario('longAbsence');
+  await app.openTab('Cycle');
+  await app.captureScreen('cycle-long-absence', 'Today, day 179');
 });
 
 test('cycle empty', async ({ app }) => {

@@ -17,3 +17,10 @@ for (const { name, scenario, expectedText } of STATES) {
     await app.captureScreen(`today-${name}`, expectedText);
   });
 }
+
+test('today on day 7 of an open period', async ({ app }) => {
+  await app.loadScenario('noCycle');
+  await app.pressButton('Log period start');
+  await app.pickDate('2027-01-03');
+  await app.captureScreen('today-long-period', 'Has your period ended?');
+});

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { useActions } from '../context/StoreContext';
-import { getLatestEndDate, proposeEndDate } from '../domain/cycle/period';
+import { getLastLoggedDate, getLatestEndDate, proposeEndDate } from '../domain/cycle/period';
 import { addPeriodStart, proposePeriodClosure } from '../domain/cycle/periodLogging';
 import { formatDateRange, formatShortDate } from '../domain/dateFormats';
-import { getEarlierDate } from '../domain/dates';
+import { addDays, getEarlierDate } from '../domain/dates';
 import { useActionRunner } from './useActionRunner';
 import { useCycleOverview } from './useCycleOverview';
 import { useShortCycleConfirmation } from './useShortCycleConfirmation';
@@ -36,7 +35,7 @@ async function requestPeriodClosure({ requestChoice, pickDate }, proposal, nextS
   return endDate && { ...proposal, endDate };
 }
 
-/** The Start period and End period flows, with their questions, Undo and `errorMessage`. */
+/** The Start period and End period flows, with their questions and Undo. See `useActionRunner`. */
 export function usePeriodLogging() {
   const { cycles, profile, today, openPeriod } = useCycleOverview();
   const { haptics } = useServices();
@@ -45,12 +44,6 @@ export function usePeriodLogging() {
   const showSnackbar = useSnackbar();
   const runAction = useActionRunner();
   const confirmShortCycle = useShortCycleConfirmation();
-  const [errorMessage, setErrorMessage] = useState(null);
-
-  function runFlow(flow) {
-    setErrorMessage(null);
-    return runAction(flow, (_field, { message }) => setErrorMessage(message));
-  }
 
   function reportSaved({ startDate, endDate }, undoChange) {
     haptics.playSuccess();
@@ -80,6 +73,19 @@ export function usePeriodLogging() {
     });
   }
 
+  async function logChosenStart(initialDate) {
+    const latestCycle = cycles.at(-1);
+    const startDate = await dialogs.pickDate({
+      title: 'First day of your period',
+      value: initialDate,
+      minimumDate: latestCycle && addDays(getLastLoggedDate(latestCycle), 1),
+      maximumDate: today,
+    });
+    if (startDate) {
+      await logStart(startDate);
+    }
+  }
+
   function logEnd(endDate) {
     actions.endPeriod(endDate);
     reportSaved({ ...openPeriod, endDate }, () => actions.saveCycle(openPeriod));
@@ -99,9 +105,9 @@ export function usePeriodLogging() {
   }
 
   return {
-    errorMessage,
-    startPeriod: (startDate) => runFlow(() => logStart(startDate)),
-    endPeriod: (endDate) => runFlow(() => logEnd(endDate)),
-    chooseEndDate: () => runFlow(logChosenEnd),
+    startPeriod: (startDate, setError) => runAction(() => logStart(startDate), setError),
+    endPeriod: (endDate, setError) => runAction(() => logEnd(endDate), setError),
+    chooseStartDate: (initialDate) => runAction(() => logChosenStart(initialDate)),
+    chooseEndDate: () => runAction(logChosenEnd),
   };
 }

@@ -1,21 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { canBeOngoing, proposeEndDate } from '../../domain/cycle/period';
+import { canBeOngoing, isPastTypicalEnd, proposeEndDate } from '../../domain/cycle/period';
 import { formatShortDate } from '../../domain/dateFormats';
 import { useCycleOverview } from '../../hooks/useCycleOverview';
 import { usePeriodLogging } from '../../hooks/usePeriodLogging';
-import { AppText, Button, Card, FieldError, IconTile, Row } from '../ui';
+import { AppText, Button, Card, IconTile, Row } from '../ui';
 
-/** Asks for the end of a period that has been open for more than ten days. */
+function describePrompt({ startDate, profile, today }) {
+  if (canBeOngoing(startDate, today)) {
+    return {
+      title: 'Has your period ended?',
+      message: `Until it does, your phases assume the usual ${profile.avgPeriodLength} days.`,
+      endDate: today,
+    };
+  }
+  return {
+    title: 'When did your period end?',
+    message: `It started on ${formatShortDate(startDate)}.`,
+    endDate: proposeEndDate({ startDate, profile }),
+  };
+}
+
+/** Asks for the end of a period that is open past its typical length. */
 export function OpenPeriodPrompt() {
   const { openPeriod, profile, today } = useCycleOverview();
-  const { endPeriod, chooseEndDate, errorMessage } = usePeriodLogging();
+  const { endPeriod, chooseEndDate } = usePeriodLogging();
+  const startDate = openPeriod?.startDate;
 
-  if (!openPeriod || canBeOngoing(openPeriod.startDate, today)) {
+  if (!startDate || !isPastTypicalEnd({ startDate, profile, today })) {
     return null;
   }
-  const { startDate } = openPeriod;
-  const proposedEndDate = proposeEndDate({ startDate, profile });
+  const { title, message, endDate } = describePrompt({ startDate, profile, today });
 
   return (
     <Card>
@@ -23,17 +38,17 @@ export function OpenPeriodPrompt() {
         <IconTile icon="water" color="menstrual" />
         <View style={styles.text}>
           <AppText variant="row" role="heading">
-            When did your period end?
+            {title}
           </AppText>
           <AppText variant="caption" color="muted">
-            It started on {formatShortDate(startDate)} and has no end yet.
+            {message}
           </AppText>
         </View>
       </Row>
       <Row isWrapping>
         <Button
-          label={`Ended ${formatShortDate(proposedEndDate)}`}
-          onPress={() => endPeriod(proposedEndDate)}
+          label={`Ended ${endDate === today ? 'today' : formatShortDate(endDate)}`}
+          onPress={() => endPeriod(endDate)}
           style={styles.button}
         />
         <Button
@@ -43,7 +58,6 @@ export function OpenPeriodPrompt() {
           style={styles.button}
         />
       </Row>
-      <FieldError message={errorMessage} />
     </Card>
   );
 }

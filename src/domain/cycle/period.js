@@ -15,6 +15,10 @@ export function getPeriodLength({ startDate, endDate }, profile) {
   return endDate === null ? profile.avgPeriodLength : countPeriodDays(startDate, endDate);
 }
 
+export function getLastLoggedDate(cycle) {
+  return cycle.endDate ?? cycle.startDate;
+}
+
 export function findOpenPeriod(cycles) {
   const latestCycle = cycles.at(-1);
   return latestCycle?.endDate === null ? latestCycle : null;
@@ -23,6 +27,11 @@ export function findOpenPeriod(cycles) {
 /** Returns whether a period that began on `startDate` could still be running on `today`. */
 export function canBeOngoing(startDate, today) {
   return countPeriodDays(startDate, today) <= MAX_PERIOD_LENGTH;
+}
+
+/** Returns whether a period from `startDate` to `today` is longer than the typical length. */
+export function isPastTypicalEnd({ startDate, profile, today }) {
+  return countPeriodDays(startDate, today) > profile.avgPeriodLength;
 }
 
 function calculateEndDate(startDate, periodLength, nextStartDate) {

@@ -1,11 +1,7 @@
 import { formatDateRange, formatShortDate } from '../dateFormats';
 import { getLaterDate, isValidDate } from '../dates';
 import { RuleError } from '../RuleError';
-import { countPeriodDays, MAX_PERIOD_LENGTH } from './period';
-
-function getLastLoggedDate(cycle) {
-  return cycle.endDate ?? cycle.startDate;
-}
+import { countPeriodDays, getLastLoggedDate, MAX_PERIOD_LENGTH } from './period';
 
 function validateDates({ startDate, endDate }, latestAllowedDate) {
   if (!isValidDate(startDate)) {

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { Fragment, useMemo, useRef, useState } from 'react';
 import { OpenPeriodPrompt } from '../../components/cycle/OpenPeriodPrompt';
 import { LockedCard } from '../../components/pro/LockedCard';
 import { TabHeader } from '../../components/TabHeader';
 import {
   Card,
   EmptyState,
+  IconButton,
   ListGroupItem,
   Screen,
   ScreenList,
@@ -12,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useAppStore } from '../../context/StoreContext';
 import { useAccessLevel } from '../../hooks/useAccessLevel';
+import { useToday } from '../../hooks/useToday';
 import { CalendarSection } from './components/CalendarSection';
 import { CycleListHeading } from './components/CycleListHeading';
 import { CycleRow } from './components/CycleRow';
@@ -22,11 +24,25 @@ export function CycleScreen({ navigation }) {
   const cycles = useAppStore((state) => state.cycles);
   const isPro = useAccessLevel() === 'pro';
   const newestFirstCycles = useMemo(() => [...cycles].reverse(), [cycles]);
+  const today = useToday();
+  const listRef = useRef(null);
+  const [resetCount, setResetCount] = useState(0);
 
+  function showToday() {
+    setResetCount(resetCount + 1);
+    listRef.current.scrollToTop();
+  }
+
+  const header = (
+    <TabHeader title="Cycle">
+      <IconButton icon="today-outline" label="Go to today" onPress={showToday} />
+    </TabHeader>
+  );
+  // A new key resets the month, the selected date and the guidance phase.
   const listHeader = (
-    <>
+    <Fragment key={`${today}-${resetCount}`}>
       <OpenPeriodPrompt />
-      <CalendarSection />
+      <CalendarSection listRef={listRef} />
       {cycles.length > 0 && <NextPeriodCard />}
       <SectionTitle title="Guidance" />
       {isPro ? (
@@ -35,7 +51,7 @@ export function CycleScreen({ navigation }) {
         <LockedCard feature="guidance" title="Guidance for every phase" />
       )}
       <CycleListHeading />
-    </>
+    </Fragment>
   );
   const emptyState = (
     <Card>
@@ -58,8 +74,9 @@ export function CycleScreen({ navigation }) {
   }
 
   return (
-    <Screen header={<TabHeader title="Cycle" />} isScrollable={false}>
+    <Screen header={header} isScrollable={false}>
       <ScreenList
+        ref={listRef}
         header={listHeader}
         data={newestFirstCycles}
         keyExtractor={(cycle) => cycle.id}

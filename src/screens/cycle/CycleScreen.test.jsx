@@ -73,4 +73,27 @@ describe('CycleScreen', () => {
 
     expect(screen.getByLabelText('Wednesday, 24 February, Predicted')).toBeOnTheScreen();
   });
+
+  it('returns to the current month on Go to today', async () => {
+    await openCycleTab([buildCycle('2026-12-30')]);
+    await pressButton('Previous month');
+    await pressButton('Go to today');
+
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  });
+
+  it('opens the editor of the period on the selected date', async () => {
+    await openCycleTab(buildCycles('2026-12-02', [28]));
+    await pressButton('Previous month');
+    await pressButton(/^Friday, 4 December/);
+    await pressButton('Edit this period');
+
+    expect(screen.getByRole('button', { name: 'First day: 2 Dec 2026' })).toBeOnTheScreen();
+  });
+
+  it('does not call a period ongoing after day 10', async () => {
+    await openCycleTab([buildCycle('2026-12-30', null)]);
+
+    expect(screen.getByText('No end logged · Current cycle')).toBeOnTheScreen();
+  });
 });

@@ -43,6 +43,30 @@ describe('TodayScreen', () => {
     expect(screen.getByText('Period logged for 6–9 Jan.')).toBeOnTheScreen();
   });
 
+  it('starts a due period on an earlier day', async () => {
+    await renderApp({ now: '2027-01-29T12:00' });
+    await pressButton('It started earlier');
+    await pickDate('2027-01-27');
+
+    expect(screen.getByLabelText('Day 3, Menstrual')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [6, '2027-01-11T12:00'],
+    [10, '2027-01-15T12:00'],
+  ])('explains the phase on day %i of an open period', async (_cycleDay, now) => {
+    await renderApp({ state: openPeriodState, now });
+
+    expect(screen.getByText(/your phases assume the usual 5 days/)).toBeOnTheScreen();
+  });
+
+  it('extends the menstrual phase to a period that ends on day 7', async () => {
+    await renderApp({ state: openPeriodState, now: '2027-01-12T12:00' });
+    await pressButton('Ended today');
+
+    expect(screen.getByLabelText('Day 7, Menstrual')).toBeOnTheScreen();
+  });
+
   it('proposes the typical length for a period that is open past day 10', async () => {
     await renderApp({ state: openPeriodState, now: '2027-01-16T12:00' });
     await pressButton('Ended 10 Jan');

@@ -1,20 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useBottomPadding } from '../../../components/ui/Screen';
 import { useToday } from '../../../hooks/useToday';
 import { CycleCalendar } from './CycleCalendar';
 import { SelectedDayCard } from './SelectedDayCard';
 
-function SelectableCalendar({ today }) {
-  const [selectedDate, setSelectedDate] = useState(today);
+/** The calendar and its selected day. Picking a day scrolls `listRef` until that card is visible. */
+export function CalendarSection({ listRef }) {
+  const today = useToday();
+  const [pickedDate, setPickedDate] = useState(null);
+  const cardRef = useRef(null);
+  const visibleBottom = useWindowDimensions().height - useBottomPadding();
+  const selectedDate = pickedDate ?? today;
+
+  useEffect(() => {
+    if (!pickedDate) {
+      return;
+    }
+    cardRef.current.measureInWindow((_left, top, _width, height) => {
+      const hiddenHeight = top + height - visibleBottom;
+      if (hiddenHeight > 0) {
+        const offset = listRef.current.getAbsoluteLastScrollOffset() + hiddenHeight;
+        listRef.current.scrollToOffset({ offset, animated: true });
+      }
+    });
+  }, [pickedDate, visibleBottom, listRef]);
+
   return (
     <>
-      <CycleCalendar selectedDate={selectedDate} onSelect={setSelectedDate} />
-      <SelectedDayCard key={selectedDate} date={selectedDate} />
+      <CycleCalendar selectedDate={selectedDate} onSelect={setPickedDate} />
+      <View ref={cardRef} collapsable={false}>
+        <SelectedDayCard key={selectedDate} date={selectedDate} />
+      </View>
     </>
   );
-}
-
-/** The calendar and the buttons that act on its selected date. A new day resets the selection. */
-export function CalendarSection() {
-  const today = useToday();
-  return <SelectableCalendar key={today} today={today} />;
 }

@@ -9,17 +9,22 @@ import {
   MAX_CYCLE_LENGTH,
 } from '../../../domain/cycle/cycleLength';
 import { proposeMissedStartDate } from '../../../domain/cycle/history';
-import { countPeriodDays } from '../../../domain/cycle/period';
+import { canBeOngoing, countPeriodDays } from '../../../domain/cycle/period';
 import { getCurrentCycleStatus, listCyclePhaseRanges } from '../../../domain/cycle/phase';
 import { formatFullDate } from '../../../domain/dateFormats';
 import { formatCount } from '../../../domain/numbers';
 import { useToday } from '../../../hooks/useToday';
 import { CycleLengthBar } from './CycleLengthBar';
 
-function describeCycle({ startDate, endDate }, completedLength) {
-  const periodText = endDate
-    ? `${countPeriodDays(startDate, endDate)}-day period`
-    : 'Period ongoing';
+function describePeriod({ startDate, endDate }, today) {
+  if (endDate) {
+    return `${countPeriodDays(startDate, endDate)}-day period`;
+  }
+  return canBeOngoing(startDate, today) ? 'Period ongoing' : 'No end logged';
+}
+
+function describeCycle(cycle, completedLength, today) {
+  const periodText = describePeriod(cycle, today);
   if (completedLength === null) {
     return `${periodText} · Current cycle`;
   }
@@ -62,7 +67,7 @@ export function CycleRow({ cycles, index }) {
           dayCount={dayCount}
         />
         <AppText variant="caption" color="muted">
-          {describeCycle(cycle, completedLength)}
+          {describeCycle(cycle, completedLength, today)}
         </AppText>
         {cycle.note && (
           <AppText variant="caption" numberOfLines={2}>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, Banner, Button, Card, Row, Tag } from '../../../components/ui';
@@ -10,10 +12,22 @@ import { usePeriodLogging } from '../../../hooks/usePeriodLogging';
 import { MARKING_STYLES } from '../markings';
 
 export function SelectedDayCard({ date }) {
+  const navigation = useNavigation();
   const { cycles, profile, today, openPeriod } = useCycleOverview();
-  const { startPeriod, endPeriod, errorMessage } = usePeriodLogging();
+  const { startPeriod, endPeriod } = usePeriodLogging();
+  const [errorMessage, setErrorMessage] = useState(null);
   const status = date <= today ? getCycleStatus({ cycles, profile, date }) : null;
   const marking = createMarkingLookup({ cycles, profile, today })(date);
+
+  function submitDate(logDate) {
+    setErrorMessage(null);
+    logDate(date, (_field, { message }) => setErrorMessage(message));
+  }
+
+  function openEditor() {
+    const cycle = cycles.findLast(({ startDate }) => startDate <= date);
+    navigation.navigate('CycleEditor', { cycleId: cycle.id });
+  }
 
   return (
     <Card>
@@ -34,21 +48,31 @@ export function SelectedDayCard({ date }) {
           label="Start period"
           icon="water"
           variant={openPeriod ? 'secondary' : 'primary'}
-          onPress={() => startPeriod(date)}
+          onPress={() => submitDate(startPeriod)}
           style={styles.button}
         />
         <Button
           label="End period"
           variant={openPeriod ? 'primary' : 'secondary'}
           isDisabled={!openPeriod}
-          onPress={() => endPeriod(date)}
+          onPress={() => submitDate(endPeriod)}
           style={styles.button}
         />
       </Row>
+      {marking === 'menstrual' && (
+        <Button
+          label="Edit this period"
+          variant="text"
+          isCompact
+          onPress={openEditor}
+          style={styles.textButton}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  textButton: { marginVertical: -spacing.sm },
 });

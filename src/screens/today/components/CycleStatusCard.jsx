@@ -58,13 +58,13 @@ export function CycleStatusCard() {
         </AppText>
         <PredictionDisclaimer align="center" />
       </View>
+      <DuePeriodButtons />
       {cycleDay > CLINICIAN_NOTE_CYCLE_DAY && (
         <AppText variant="caption" color="muted" align="center">
-          Missed logging one? Add it on the Cycle tab. Three months without a period is worth
-          talking over with a clinician.
+          Been away? Log your latest period to catch up. Three months without one is worth talking
+          over with a clinician.
         </AppText>
       )}
-      <DuePeriodButtons />
     </Card>
   );
 }

@@ -1,25 +1,21 @@
-import { Button, FieldError } from '../../../components/ui';
-import { canBeOngoing, proposeEndDate } from '../../../domain/cycle/period';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
+import { addDays } from '../../../domain/dates';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
 import { usePeriodLogging } from '../../../hooks/usePeriodLogging';
 
-/** End period while one is running, or Start period from the first day of the likely window. */
+/**
+ * End period until its typical end, after which `OpenPeriodPrompt` asks, or Start period from the
+ * first day of the likely window.
+ */
 export function DuePeriodButtons() {
-  const { prediction, openPeriod, profile, today } = useCycleOverview();
-  const { startPeriod, endPeriod, chooseEndDate, errorMessage } = usePeriodLogging();
+  const { status, prediction, openPeriod, today } = useCycleOverview();
+  const { startPeriod, endPeriod, chooseStartDate } = usePeriodLogging();
 
-  // On the first day, End would appear under the second tap of a double tap on Start.
-  if (openPeriod && openPeriod.startDate < today && canBeOngoing(openPeriod.startDate, today)) {
-    const isPastTypicalEnd = today > proposeEndDate({ startDate: openPeriod.startDate, profile });
-    return (
-      <>
-        <Button label="End period today" variant="secondary" onPress={() => endPeriod(today)} />
-        {isPastTypicalEnd && (
-          <Button label="It ended earlier" variant="text" isCompact onPress={chooseEndDate} />
-        )}
-        <FieldError message={errorMessage} />
-      </>
-    );
+  // On day 1, End would appear under the second tap of a double tap on Start.
+  if (openPeriod && status.phase === 'menstrual' && status.cycleDay > 1) {
+    return <Button label="End period today" variant="secondary" onPress={() => endPeriod(today)} />;
   }
   if (today < prediction.earliestDate) {
     return null;
@@ -27,7 +23,17 @@ export function DuePeriodButtons() {
   return (
     <>
       <Button label="Start period today" icon="water" onPress={() => startPeriod(today)} />
-      <FieldError message={errorMessage} />
+      <Button
+        label="It started earlier"
+        variant="text"
+        isCompact
+        onPress={() => chooseStartDate(addDays(today, -1))}
+        style={styles.textButton}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  textButton: { marginVertical: -spacing.sm },
+});

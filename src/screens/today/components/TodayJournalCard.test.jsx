@@ -16,12 +16,18 @@ describe('TodayJournalCard', () => {
     expect(screen.getByLabelText('Saturday, 9 January. Great. Follicular')).toBeOnTheScreen();
   });
 
-  it('shows the same prompt as the editor', async () => {
+  it('shows the daily prompt', async () => {
     const state = buildProState();
     await renderApp({ state });
-    expect(screen.getByText(getTodayPromptText(state))).toBeOnTheScreen();
 
+    expect(screen.getByText(getTodayPromptText(state))).toBeOnTheScreen();
+  });
+
+  it('opens the editor with the daily prompt', async () => {
+    const state = buildProState();
+    await renderApp({ state });
     await pressButton('Write today’s entry');
+
     expect(screen.getByRole('heading', { name: getTodayPromptText(state) })).toBeOnTheScreen();
   });
 
