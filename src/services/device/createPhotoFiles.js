@@ -1,9 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { PHOTO_DIRECTORY_NAME } from '../../domain/photos/photo';
 import { reencodeImage } from './reencodeImage';
-
-// The cache directories to which expo-image-picker and expo-image-manipulator write.
-const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+import { listTemporaryDirectories } from './temporaryImages';
 
 function getFile(localPath) {
   return new File(Paths.document, localPath);
@@ -27,7 +25,7 @@ export function createPhotoFiles() {
   }
 
   async function deleteTemporaryFiles() {
-    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteEntry(new Directory(Paths.cache, name)));
+    listTemporaryDirectories().forEach(deleteEntry);
   }
 
   return {

@@ -1,12 +1,15 @@
 import { Paths } from 'expo-file-system';
 import { createPhotoFiles } from './createPhotoFiles';
+import { createCaptureUri } from './temporaryImages';
 
 const mockFiles = new Map();
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     listUris() {
       return [...mockFiles.keys()].filter((uri) => uri.startsWith(this.uri));
@@ -94,6 +97,16 @@ describe('createPhotoFiles', () => {
   it('ignores the deletion of a missing file', async () => {
     await expect(photoFiles.deleteFile('photos/1.jpg')).resolves.toBeUndefined();
   });
+
+  it.each(['deleteTemporaryFiles', 'deleteAllFiles'])(
+    'deletes a capture that was never re-encoded in %s',
+    async (methodName) => {
+      mockFiles.set(createCaptureUri(), 'bytes');
+      await photoFiles[methodName]();
+
+      expect([...mockFiles.keys()]).toEqual([]);
+    },
+  );
 
   it('deletes every photo and temporary image, and nothing else', async () => {
     photoFiles.writeBytes('photos/1.jpg', 'bytes');

@@ -14,11 +14,16 @@ jest.mock('expo-secure-store', () => {
 describe('createSecureStorage', () => {
   const storage = createSecureStorage();
 
-  it('returns a value until it is removed', async () => {
+  it('returns a stored value', async () => {
     await storage.setItem('key', 'secret');
-    expect(await storage.getItem('key')).toBe('secret');
 
+    expect(await storage.getItem('key')).toBe('secret');
+  });
+
+  it('returns null for a removed value', async () => {
+    await storage.setItem('key', 'secret');
     await storage.removeItem('key');
+
     expect(await storage.getItem('key')).toBeNull();
   });
 
