@@ -29,6 +29,7 @@ export function createAppStore(services) {
     photoRestore: null,
     hasPreviousBackup: false,
     isRemoteWipePending: false,
+    isBackupVerificationPending: false,
   };
 
   const store = createStore(

@@ -1,4 +1,8 @@
-import { reconcileUploadStates, requeueFailedUpload } from '../../domain/photos/uploadState';
+import {
+  countUploadStates,
+  reconcileUploadStates,
+  requeueFailedUpload,
+} from '../../domain/photos/uploadState';
 import { assertProAccess } from '../access';
 import {
   assertBackupAvailable,
@@ -41,6 +45,13 @@ export function createPhotoBackupActions(context) {
     return runner.runTasks();
   }
 
+  /** Queues a request that finds the uploaded photos that the server no longer holds. */
+  function verifyBackup() {
+    const { uploadedCount } = countUploadStates(store.getState().photos);
+    store.setState({ isBackupVerificationPending: uploadedCount > 0 });
+    return runner.runTasks();
+  }
+
   /** Retries every request except the uploads that the server rejected. */
   function resumeBackupQueue() {
     transformPhotos(store, (photo) =>
@@ -71,6 +82,7 @@ export function createPhotoBackupActions(context) {
     enablePhotoBackup,
     disablePhotoBackup,
     runBackupQueue,
+    verifyBackup,
     resumeBackupQueue,
     stopBackupQueue: runner.stopTasks,
     retryUpload,

@@ -184,6 +184,55 @@ describe('turning backup off', () => {
   });
 });
 
+describe('verifying the backup', () => {
+  it('uploads only the photo that the server has lost, at the next launch', async () => {
+    const app = await createStoreWithPhoto();
+    await app.addPhoto(2);
+    await app.backup.deletePhoto(buildPhotoId(1));
+    app.uploadSpy.mockClear();
+    await app.relaunchStore();
+
+    expect(app.uploadSpy.mock.calls.map(([, { id }]) => id)).toEqual([buildPhotoId(1)]);
+  });
+
+  it('waits for a connection', async () => {
+    const app = await createStoreWithPhoto();
+    await app.backup.deleteAllPhotos();
+    await app.setNetworkMode('offline');
+    await (await app.relaunchStore()).setNetworkMode('online');
+
+    expect(await app.backup.listPhotos()).toHaveLength(1);
+  });
+
+  it('changes nothing while the server fails', async () => {
+    const app = await createStoreWithPhoto();
+    app.services.backupApi.setFailure('serverError');
+    await app.actions.verifyBackup();
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
+
+    expect(app.listUploadStates()).toEqual(['uploaded']);
+  });
+
+  it('sends no request at launch while backup is off', async () => {
+    const app = await createStoreWithPhoto();
+    const listSpy = jest.spyOn(app.services.backupApi, 'listPhotos');
+    app.actions.disablePhotoBackup({ shouldDeleteCopies: false });
+    await app.relaunchStore();
+
+    expect(listSpy).not.toHaveBeenCalled();
+  });
+
+  it('creates no recovery code if it runs after Delete all data', async () => {
+    const app = await createStoreWithPhoto();
+    await app.setNetworkMode('offline');
+    await app.actions.verifyBackup();
+    await app.actions.wipePhotoData();
+    await app.setNetworkMode('online');
+
+    expect(await app.services.secureStorage.listKeys()).toEqual([]);
+  });
+});
+
 describe('the recovery code', () => {
   it('is in neither the store nor its storage', async () => {
     const { store, services, code } = await createStoreWithPhoto();

@@ -77,6 +77,20 @@ function createUploadTask(context, { id, localPath }) {
   };
 }
 
+function createVerifyTask({ store, services, secrets }) {
+  async function resetMissingUploads() {
+    // `openOwnBackup` would create a new code if this ran after Delete all data.
+    const { recoveryCode } = await secrets.readSecrets();
+    const backup = recoveryCode && (await openBackup(services, recoveryCode));
+    const remotePhotos = backup ? await backup.listPhotos() : [];
+    const remoteIds = new Set(remotePhotos.map(({ id }) => id));
+    const isMissing = ({ id, uploadState }) => uploadState === 'uploaded' && !remoteIds.has(id);
+    transformPhotos(store, (photo) => (isMissing(photo) ? resetUploadFields(photo) : photo));
+    store.setState({ isBackupVerificationPending: false });
+  }
+  return { key: 'verify', run: resetMissingUploads };
+}
+
 /** Returns the outstanding requests as `Task`s. An upload waits for any delete that covers it. */
 export function listBackupTasks(context) {
   if (!context.services.backupApi) {
@@ -94,5 +108,6 @@ export function listBackupTasks(context) {
     ...listByUploadState(state.photos, 'pending')
       .filter(({ id }) => !remoteDeletionIds.includes(id))
       .map((photo) => createUploadTask(context, photo)),
+    ...(state.isBackupVerificationPending ? [createVerifyTask(context)] : []),
   ];
 }

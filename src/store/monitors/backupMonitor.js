@@ -39,5 +39,8 @@ export function startBackupMonitor({ store, actions, services }) {
   services.photoFiles.deleteTemporaryFiles();
   resumeWork();
   actions.runBackupQueue();
+  if (store.getState().profile.photoBackup) {
+    actions.verifyBackup();
+  }
   return stopMonitor;
 }
