@@ -1,10 +1,10 @@
 export async function openBackupScreen(app) {
   await app.pressButton('Account');
-  await app.pressButton(/^Photo backup/);
+  await app.pressButton(/^Backup details/);
 }
 
 export async function turnOnBackup(app) {
-  await app.pressControl('switch', /^Back up photos/);
+  await app.pressControl('switch', /^Photo backup/);
   await app.pressButton('Turn on backup');
 }
 

@@ -52,9 +52,23 @@ test('gallery detail and comparison', async ({ app }) => {
   await app.captureScreen('gallery-compare', 'apart');
   await app.pressButton('Close');
   await app.pressButton('Back');
-  await app.pressButton('Front');
+  await app.pressButton('Front album');
   await app.pressButton('Late');
   await app.captureScreen('gallery-no-match', 'No photos match');
+});
+
+test('gallery long content', async ({ app }) => {
+  await app.loadScenario('proTenYears');
+  for (const name of ['Gallery', /^9 Jan 2027/, 'Edit', 'New album']) {
+    await app.pressButton(name);
+  }
+  await app.fillField('Album name', 'Shoulders and upper back, утро, 鏡の前で撮影');
+  await app.fillField('Note', 'Same spot by the window, before breakfast. '.repeat(11));
+  await app.pressButton('Save');
+  await app.scrollToText('Not backed up');
+  await app.captureScreen('gallery-detail-long', 'Not backed up');
+  await app.pressButton('Compare');
+  await app.captureScreen('gallery-compare-long', 'apart');
 });
 
 test('gallery backup and badges', async ({ app, page }) => {
@@ -64,10 +78,11 @@ test('gallery backup and badges', async ({ app, page }) => {
   await turnOnBackup(app);
   await readRecoveryCode(app);
   await app.captureScreen('gallery-backup', /^27 backed up$/);
-  await app.pressControl('switch', /^Back up photos/);
+  await app.pressControl('switch', /^Photo backup/);
   await app.captureScreen('gallery-backup-turn-off', 'Turn off photo backup?');
   await app.pressButton('Cancel');
   await app.pressButton('Back');
+  await app.captureScreen('gallery-account-rows', 'Recovery code, restore photos');
   await app.pressButton(/^Gallery/);
   await page.route(PHOTO_URL_PATTERN, (route) => route.fulfill({ status: 403 }));
   await takePhoto(app);

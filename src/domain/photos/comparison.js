@@ -1,31 +1,32 @@
 import { DAYS_PER_WEEK, toMoment } from '../dates';
-import { memoizeByReference } from '../memoizeByReference';
-import { listRecords } from '../monthlyRecords';
 import { formatCount } from '../numbers';
+import { listViewablePhotos } from './photo';
 
 const MAX_MONTH_COUNT_IN_WEEKS = 2;
 const MONTHS_PER_YEAR = 12;
-
-/** Returns the photos that have a file, newest first. */
-export const listViewablePhotos = memoizeByReference((photos) =>
-  listRecords(photos).filter(({ localPath }) => localPath),
-);
 
 export function hasSamePhase(first, second) {
   return first.phase !== null && first.phase === second.phase;
 }
 
+function applyPreference(candidates, isPreferred) {
+  return candidates.some(isPreferred) ? candidates.filter(isPreferred) : candidates;
+}
+
 /**
  * Returns the best photo to compare with `photo`, or null. In order of importance it has the same
- * album, an earlier date and the same phase. Among equals the oldest shows the most change.
+ * album, an earlier date and the same phase. Among equals the most distant shows the most change.
  */
 export function suggestComparison(photos, photo) {
-  const getScore = (candidate) =>
-    4 * (candidate.album === photo.album) +
-    2 * (candidate.takenAt < photo.takenAt) +
-    hasSamePhase(candidate, photo);
-  const candidates = listViewablePhotos(photos).filter(({ id }) => id !== photo.id);
-  return candidates.sort((first, second) => getScore(first) - getScore(second)).at(-1) ?? null;
+  const isEarlier = ({ takenAt }) => takenAt < photo.takenAt;
+  const preferences = [
+    ({ album }) => album === photo.album,
+    isEarlier,
+    (candidate) => hasSamePhase(candidate, photo),
+  ];
+  const otherPhotos = listViewablePhotos(photos).filter(({ id }) => id !== photo.id);
+  const candidates = preferences.reduce(applyPreference, otherPhotos);
+  return candidates.at(candidates.some(isEarlier) ? -1 : 0) ?? null;
 }
 
 function formatUnits(countsByUnit) {

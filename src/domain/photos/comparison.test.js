@@ -24,6 +24,10 @@ describe('suggestComparison', () => {
     ).toBe('2026-11-01');
   });
 
+  it('suggests the newest photo for the first one of an album', () => {
+    expect(suggestDate({ takenAt: '2027-02-01' }, { takenAt: '2027-03-01' })).toBe('2027-03-01');
+  });
+
   it('never suggests a record without a file', () => {
     expect(suggestDate({ takenAt: '2026-10-01', localPath: null })).toBeUndefined();
   });

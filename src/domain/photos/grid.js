@@ -1,5 +1,6 @@
 import { memoizeByReference } from '../memoizeByReference';
 import { listMonths } from '../monthlyRecords';
+import { listViewablePhotos, matchesFilter } from './photo';
 
 export const GRID_COLUMN_COUNT = 3;
 
@@ -10,11 +11,11 @@ function splitIntoRows(photos) {
 }
 
 /**
- * Returns `listGridRows(photos)` for a filter whose null fields match every photo. A row is
- * `{ photos, isMonthStart }`; rows are newest first, and none spans two months.
+ * Returns `listGridRows(photos)` for `filter`. A row is `{ photos, isMonthStart }`; rows are newest
+ * first, and none spans two months.
  */
-export function createGridLister({ album, phase }) {
-  const isMatch = (photo) => (!album || photo.album === album) && (!phase || photo.phase === phase);
+export function createGridLister(filter) {
+  const isMatch = (photo) => matchesFilter(photo, filter);
   const listMonthRows = memoizeByReference((monthPhotos) =>
     splitIntoRows(monthPhotos.filter(isMatch).reverse()).map((photos, index) => ({
       photos,
@@ -22,4 +23,14 @@ export function createGridLister({ album, phase }) {
     })),
   );
   return (photos) => listMonths(photos).flatMap((month) => listMonthRows(photos[month]));
+}
+
+/** Returns the viewable photos on each side of `photoId` in the grid of `filter`. */
+export function findAdjacentPhotos(photos, photoId, filter) {
+  // An edit can leave the photo itself outside the filter.
+  const sequence = listViewablePhotos(photos).filter(
+    (photo) => photo.id === photoId || matchesFilter(photo, filter),
+  );
+  const index = sequence.findIndex(({ id }) => id === photoId);
+  return { newerPhoto: sequence[index - 1], olderPhoto: sequence[index + 1] };
 }

@@ -1,5 +1,7 @@
 import { object, string } from 'yup';
 import { isValidDate } from '../dates';
+import { memoizeByReference } from '../memoizeByReference';
+import { listRecords } from '../monthlyRecords';
 import { INITIAL_UPLOAD_FIELDS } from './uploadState';
 
 export const PHOTO_DIRECTORY_NAME = 'photos';
@@ -28,4 +30,14 @@ export function buildLocalPath(photoId) {
 /** Returns the unstamped record of a photo whose file is on the phone. */
 export function createPhoto(id, { takenAt, album, note = null }) {
   return { id, takenAt, album, note, localPath: buildLocalPath(id), ...INITIAL_UPLOAD_FIELDS };
+}
+
+/** Returns the photos that have a file, newest first. */
+export const listViewablePhotos = memoizeByReference((photos) =>
+  listRecords(photos).filter(({ localPath }) => localPath),
+);
+
+/** A null `album` or `phase` matches every photo. */
+export function matchesFilter(photo, { album, phase }) {
+  return (!album || photo.album === album) && (!phase || photo.phase === phase);
 }

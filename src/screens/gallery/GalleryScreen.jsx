@@ -5,9 +5,8 @@ import { useAppStore } from '../../context/StoreContext';
 import { getMonth } from '../../domain/dates';
 import { hasRecords } from '../../domain/monthlyRecords';
 import { listAlbums } from '../../domain/photos/albums';
-import { listViewablePhotos } from '../../domain/photos/comparison';
 import { createGridLister } from '../../domain/photos/grid';
-import { DEFAULT_ALBUMS } from '../../domain/photos/photo';
+import { DEFAULT_ALBUMS, listViewablePhotos, matchesFilter } from '../../domain/photos/photo';
 import { useAccessLevel } from '../../hooks/useAccessLevel';
 import { AddPhotoSheet } from './components/AddPhotoSheet';
 import { FailedUploadsBanner } from './components/FailedUploadsBanner';
@@ -15,13 +14,9 @@ import { GalleryEmptyState } from './components/GalleryEmptyState';
 import { GalleryFilters } from './components/GalleryFilters';
 import { GridRow } from './components/GridRow';
 import { PhotoTile } from './components/PhotoTile';
+import { useBackupVerification } from './useBackupVerification';
 
 const EMPTY_FILTER = { album: null, phase: null };
-
-function findFirstViewablePhoto(rows) {
-  const hasFile = ({ localPath }) => localPath;
-  return rows.find(({ photos }) => photos.some(hasFile))?.photos.find(hasFile);
-}
 
 export function GalleryScreen({ navigation }) {
   const photos = useAppStore((state) => state.photos);
@@ -30,9 +25,11 @@ export function GalleryScreen({ navigation }) {
   const [isAdding, setIsAdding] = useState(false);
   const listGridRows = useMemo(() => createGridLister(filter), [filter]);
   const rows = useMemo(() => listGridRows(photos), [listGridRows, photos]);
+  useBackupVerification();
 
-  const newestPhoto = findFirstViewablePhoto(rows);
-  const compareButton = newestPhoto && listViewablePhotos(photos).length > 1 && (
+  const viewablePhotos = listViewablePhotos(photos);
+  const newestPhoto = viewablePhotos.find((photo) => matchesFilter(photo, filter));
+  const compareButton = newestPhoto && viewablePhotos.length > 1 && (
     <Button
       label="Compare"
       variant="text"
@@ -47,7 +44,7 @@ export function GalleryScreen({ navigation }) {
         month={row.isMonthStart && getMonth(row.photos[0].takenAt)}
         headingAction={index === 0 && compareButton}
         renderCell={(columnIndex) =>
-          row.photos[columnIndex] && <PhotoTile photo={row.photos[columnIndex]} />
+          row.photos[columnIndex] && <PhotoTile photo={row.photos[columnIndex]} filter={filter} />
         }
       />
     );

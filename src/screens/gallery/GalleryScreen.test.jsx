@@ -64,6 +64,13 @@ describe('adding a photo', () => {
     expect(screen.getByLabelText(/^2 Jan 2027, Arms, Menstrual/)).toBeOnTheScreen();
   });
 
+  it('names the date to which the photo was added', async () => {
+    await openGallery();
+    await pressButtons('Luteal', 'Add photo', /^Photo library/, 'Save');
+
+    expect(screen.getByText('Photo added to 2 Jan 2027.')).toBeOnTheScreen();
+  });
+
   it('requires a name for a new album', async () => {
     await openGallery();
     await pressButtons('Add photo', /^Photo library/, 'New album', 'Save');
@@ -116,6 +123,20 @@ describe('adding a photo', () => {
 });
 
 describe('a photo’s detail', () => {
+  it('steps to the next photo that matches the grid’s filter', async () => {
+    await openGallery();
+    await pressButtons('Front', /^9 Jan 2027/, 'Older photo');
+
+    expect(screen.getByRole('heading', { name: '5 Jan 2027' })).toBeOnTheScreen();
+  });
+
+  it('offers no step beyond the newest photo', async () => {
+    await openGallery();
+    await pressButtons(/^7 Jan 2027/, 'Newer photo');
+
+    expect(screen.queryByLabelText('Newer photo')).toBeNull();
+  });
+
   it('shows an edit after it is saved', async () => {
     await openGallery();
     await pressButtons(/^9 Jan 2027/, 'Edit');
@@ -166,6 +187,13 @@ describe('comparing', () => {
 
     expect(screen.getByLabelText('On the left: 5 Jan 2027, Front, Follicular')).toBeOnTheScreen();
     expect(screen.getByText('4 days apart')).toBeOnTheScreen();
+  });
+
+  it('narrows the choices to the album and phase of the other side', async () => {
+    await openGallery();
+    await pressButtons('Compare', /^Matches/);
+
+    expect(screen.getAllByLabelText(/^\d+ \w+ \d+, \w+, \w+$/)).toHaveLength(2);
   });
 
   it('swaps the sides', async () => {

@@ -1,13 +1,5 @@
-import { useBackupSummary } from '../../components/photos/useBackupSummary';
-import {
-  Banner,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionTitle,
-  StackHeader,
-  SwitchRow,
-} from '../../components/ui';
+import { BackupSwitchRow } from '../../components/photos/BackupSwitchRow';
+import { Banner, ListGroup, ListRow, Screen, SectionTitle, StackHeader } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
@@ -16,13 +8,13 @@ import { BackupUnavailable } from './components/BackupUnavailable';
 import { DeleteCopiesButton } from './components/DeleteCopiesButton';
 import { FailedUploadsBanner } from './components/FailedUploadsBanner';
 import { RecoveryCodeCard } from './components/RecoveryCodeCard';
-import { useBackupSwitch } from './useBackupSwitch';
+import { useBackupVerification } from './useBackupVerification';
 
 const PRIVACY_ROWS = [
   {
     icon: 'lock-closed',
     title: 'The image, encrypted',
-    subtitle: 'Only your recovery code unlocks it. We can’t see it.',
+    subtitle: 'We can’t see it. Only your code unlocks it.',
   },
   {
     icon: 'eye',
@@ -36,15 +28,23 @@ const PRIVACY_ROWS = [
   },
 ];
 
+const RESTORE_STATUS_LABELS = { running: 'In progress', paused: 'Paused', finished: 'Finished' };
+
+function describeRestore({ photoRestore, hasPreviousBackup }) {
+  if (photoRestore) {
+    return RESTORE_STATUS_LABELS[photoRestore.status];
+  }
+  return hasPreviousBackup ? 'An earlier backup was found' : 'With a recovery code';
+}
+
 /** Open at every access level, because turning backup off and restoring are. */
 export function PhotoBackupScreen({ navigation }) {
   const { backupApi } = useServices();
   const isBackupOn = useAppStore((state) => state.profile.photoBackup);
-  const hasPreviousBackup = useAppStore((state) => state.hasPreviousBackup);
+  const restoreSummary = useAppStore(describeRestore);
   const isProRequired = useIsReadOnly() && !isBackupOn;
-  const summary = useBackupSummary();
-  const requestBackupChange = useBackupSwitch();
-  const header = <StackHeader title="Photo backup" />;
+  const header = <StackHeader title="Backup details" />;
+  useBackupVerification();
 
   if (!backupApi) {
     return (
@@ -63,20 +63,12 @@ export function PhotoBackupScreen({ navigation }) {
         />
       )}
       <ListGroup>
-        <SwitchRow
-          icon="cloud-upload"
-          iconColor="follicular"
-          title="Back up photos"
-          subtitle={summary}
-          value={isBackupOn}
-          isDisabled={isProRequired}
-          onChange={requestBackupChange}
-        />
+        <BackupSwitchRow />
         <ListRow
           icon="cloud-download"
           iconColor="follicular"
           title="Restore photos"
-          subtitle={hasPreviousBackup ? 'An earlier backup was found' : 'With a recovery code'}
+          subtitle={restoreSummary}
           hasChevron
           onPress={() => navigation.navigate('PhotoRestore')}
         />

@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { buildPhotoId, buildPhotos, seedOtherBackup } from '../../../test/photoFixtures';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildLapsedState, buildProState, buildState } from '../../../test/builders';
+import {
+  buildImageBytes,
+  buildPhoto,
+  buildPhotoId,
+  buildPhotos,
+  seedOtherBackup,
+} from '../../../test/photoFixtures';
 import {
   fillField,
   launchApp,
@@ -12,7 +18,14 @@ import { createTestServices } from '../../../test/testStore';
 
 async function openBackupScreen() {
   await pressButton('Account');
-  await pressButton(/^Photo backup/);
+  await pressButton(/^Backup details/);
+}
+
+async function pressAccountSwitch(state) {
+  const services = await renderApp({ state });
+  await pressButton('Account');
+  await pressControl('switch', /^Photo backup/);
+  return services;
 }
 
 async function submitCode(code) {
@@ -23,25 +36,45 @@ async function submitCode(code) {
   await pressButton('Restore');
 }
 
-describe('Photo backup', () => {
+describe('the Photo backup switch', () => {
   it('says what leaves the phone before it is turned on', async () => {
-    await renderApp({ state: buildProState() });
-    await openBackupScreen();
-    await pressControl('switch', /^Back up photos/);
+    await pressAccountSwitch(buildProState());
 
     expect(screen.getByText(/We can read its date, cycle phase and album name/)).toBeOnTheScreen();
   });
 
-  it('shows the recovery code once it is on', async () => {
-    await renderApp({ state: buildProState() });
-    await openBackupScreen();
-    await pressControl('switch', /^Back up photos/);
+  it('leads to the recovery code once it is on', async () => {
+    await pressAccountSwitch(buildProState());
     await pressButton('Turn on backup');
     await pressButton('Show code');
 
     expect(screen.getByText(/^([0-9A-F]{4}\s*){8}$/)).toBeOnTheScreen();
   });
 
+  it('opens the Paywall for a free user', async () => {
+    await pressAccountSwitch(buildState());
+
+    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a kept copy that the server has lost', () => {
+  it.each([/^Gallery/, /^Backup details/])('is not counted after %p opens', async (rowName) => {
+    const services = await pressAccountSwitch(buildProState({ photos: buildPhotos({}) }));
+    services.photoFiles.writeBytes(buildPhoto(1).localPath, buildImageBytes(1));
+    await pressButton('Turn on backup');
+    await pressButton('Back');
+    await pressControl('switch', '1 backed up');
+    await pressButton('Keep the copies');
+    jest.spyOn(services.backupApi, 'listPhotos').mockResolvedValue([]);
+    await pressButton(rowName);
+    fireEvent.press(screen.getByLabelText('Back'));
+
+    expect(screen.getByRole('switch', { name: 'Off' })).toBeOnTheScreen();
+  });
+});
+
+describe('Backup details', () => {
   it('lets a lapsed subscriber delete the copies that she kept', async () => {
     const photos = buildPhotos({ remoteId: buildPhotoId(1) });
     const { backupApi } = await renderApp({ state: buildLapsedState({ photos }) });

@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui';
+import { AppText, Row } from '../../components/ui';
 import { spacing } from '../../constants/layout';
 import { useAppStore } from '../../context/StoreContext';
 import { findRecord } from '../../domain/monthlyRecords';
-import {
-  formatTimeBetween,
-  hasSamePhase,
-  listViewablePhotos,
-  suggestComparison,
-} from '../../domain/photos/comparison';
+import { formatTimeBetween, hasSamePhase, suggestComparison } from '../../domain/photos/comparison';
+import { listViewablePhotos, matchesFilter } from '../../domain/photos/photo';
 import { ComparePane } from './components/ComparePane';
 import { Filmstrip } from './components/Filmstrip';
 import { StageChip } from './components/StageChip';
@@ -38,14 +34,19 @@ export function PhotoCompareScreen({ route }) {
   const photos = useAppStore((state) => state.photos);
   const [pair, setPair] = useState(() => createInitialPair(photos, photoId));
   const [selectedIndex, setSelectedIndex] = useState(pair.findIndex(({ id }) => id !== photoId));
+  const [isFiltered, setIsFiltered] = useState(false);
   const [left, right] = pair;
+  const otherPhoto = pair[1 - selectedIndex];
+  const candidates = listViewablePhotos(photos).filter(
+    (photo) => !isFiltered || matchesFilter(photo, otherPhoto),
+  );
 
   function swapPhotos() {
     setPair([right, left]);
   }
 
   function selectPhoto(photo) {
-    if (photo.id === pair[1 - selectedIndex].id) {
+    if (photo.id === otherPhoto.id) {
       swapPhotos();
     } else {
       setPair(selectedIndex === 0 ? [photo, right] : [left, photo]);
@@ -78,11 +79,22 @@ export function PhotoCompareScreen({ route }) {
           ))}
         </View>
       </ScrollView>
-      <AppText variant="caption" color="onStage" style={[styles.text, styles.secondary]}>
-        {`Choose the ${SIDE_NAMES[selectedIndex]} photo, or tap the other side.`}
-      </AppText>
+      <Row style={styles.toolbar}>
+        <AppText variant="caption" color="onStage" style={[styles.hint, styles.secondary]}>
+          {`Choose the ${SIDE_NAMES[selectedIndex]} photo,\nor tap the other side.`}
+        </AppText>
+        <StageChip
+          icon="funnel-outline"
+          label="Matches"
+          aria-label="Matches: same album and phase"
+          isSelected={isFiltered}
+          onPress={() => setIsFiltered(!isFiltered)}
+        />
+      </Row>
       <Filmstrip
-        photos={listViewablePhotos(photos)}
+        // A new key scrolls a different list to its selected photo.
+        key={isFiltered ? otherPhoto.id : 'all'}
+        photos={candidates}
         selectedId={pair[selectedIndex].id}
         onSelect={selectPhoto}
       />
@@ -91,8 +103,10 @@ export function PhotoCompareScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm, gap: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm, gap: spacing.md },
   panes: { flexDirection: 'row', gap: 2 },
   text: { paddingHorizontal: spacing.lg, gap: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.lg },
+  hint: { flex: 1 },
   secondary: { opacity: 0.72 },
 });

@@ -14,15 +14,16 @@ import { useDialogs } from '../../context/DialogContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { formatFullDate } from '../../domain/dateFormats';
 import { findRecord } from '../../domain/monthlyRecords';
-import { listViewablePhotos } from '../../domain/photos/comparison';
+import { listViewablePhotos } from '../../domain/photos/photo';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { PhotoFrame } from './components/PhotoFrame';
+import { PhotoPager } from './components/PhotoPager';
 import { UploadStateRow } from './components/UploadStateRow';
 import { describePhoto } from './photoText';
 
 export function PhotoDetailScreen({ navigation, route }) {
-  const { photoId } = route.params;
+  const { photoId, filter } = route.params;
   const photo = useAppStore((state) => findRecord(state.photos, photoId));
   const hasOtherPhotos = useAppStore((state) => listViewablePhotos(state.photos).length > 1);
   const { deletePhoto } = useActions();
@@ -66,7 +67,13 @@ export function PhotoDetailScreen({ navigation, route }) {
       header={<StackHeader title={formatFullDate(takenAt)} action={editButton} />}
     >
       {localPath ? (
-        <PhotoFrame heightFraction={0.6} localPath={localPath} label={describePhoto(photo)} />
+        <PhotoFrame heightFraction={0.6} localPath={localPath} label={describePhoto(photo)}>
+          <PhotoPager
+            photoId={photoId}
+            filter={filter}
+            onSelect={({ id }) => navigation.setParams({ photoId: id })}
+          />
+        </PhotoFrame>
       ) : (
         <EmptyState
           icon="cloud-download"

@@ -4,7 +4,9 @@ import { useForm } from 'react-hook-form';
 import { ProScreen } from '../../components/pro/ProScreen';
 import { Button, Card, DateField, FormField, StackHeader, TextField } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
+import { formatFullDate } from '../../domain/dateFormats';
 import { getEarlierDate } from '../../domain/dates';
 import { findRecord } from '../../domain/monthlyRecords';
 import { MAX_PHOTO_NOTE_LENGTH, photoDetailsSchema } from '../../domain/photos/photo';
@@ -24,6 +26,7 @@ export function PhotoEditorScreen({ route }) {
   const today = useToday();
   const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
+  const showSnackbar = useSnackbar();
 
   const [initialPhoto] = useState(
     () =>
@@ -49,7 +52,13 @@ export function PhotoEditorScreen({ route }) {
   );
 
   async function savePhoto(values) {
-    await (draftUri ? addPhoto({ ...values, draftUri }) : editPhoto(values));
+    if (draftUri) {
+      await addPhoto({ ...values, draftUri });
+      // The new tile can be off screen, or hidden by a filter.
+      showSnackbar({ message: `Photo added to ${formatFullDate(values.takenAt)}.` });
+    } else {
+      editPhoto(values);
+    }
     haptics.playSuccess();
     leaveScreen();
   }

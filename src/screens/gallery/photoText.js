@@ -14,3 +14,8 @@ export function describePhoto({ takenAt, album, phase }) {
     .filter(Boolean)
     .join(', ');
 }
+
+/** Lets a screen reader tell the album "Back" from the Back button. */
+export function describeAlbum(album) {
+  return `${album} album`;
+}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { BackupSwitchRow } from '../../../components/photos/BackupSwitchRow';
 import { ListRow } from '../../../components/ui';
 import { AppLockRow } from './AppLockRow';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
-import { PhotoBackupRow } from './PhotoBackupRow';
 import { TitledGroup } from './TitledGroup';
 
 export function YourDataGroup() {
@@ -13,7 +13,15 @@ export function YourDataGroup() {
       footnote="Your records stay out of iCloud and Google backups. A new phone starts empty without your export and photo backup."
     >
       <AppLockRow />
-      <PhotoBackupRow />
+      <BackupSwitchRow />
+      <ListRow
+        icon="key"
+        iconColor="follicular"
+        title="Backup details"
+        subtitle="Recovery code, restore photos"
+        hasChevron
+        onPress={() => navigation.navigate('PhotoBackup')}
+      />
       <ListRow
         icon="share"
         iconColor="follicular"

@@ -4,6 +4,7 @@ import { FieldFrame } from '../../../components/ui/FieldFrame';
 import { useAppStore } from '../../../context/StoreContext';
 import { listAlbums } from '../../../domain/photos/albums';
 import { MAX_ALBUM_LENGTH } from '../../../domain/photos/photo';
+import { describeAlbum } from '../photoText';
 
 /** Chooses an existing album, or names a new one. */
 export function AlbumField(fieldProps) {
@@ -22,6 +23,7 @@ export function AlbumField(fieldProps) {
           <Chip
             key={album}
             label={album}
+            aria-label={describeAlbum(album)}
             isSelected={!isNewAlbum && album === fieldProps.value}
             onPress={() => selectAlbum(album)}
           />

@@ -7,10 +7,11 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useAppStore } from '../../../context/StoreContext';
 import { listAlbums } from '../../../domain/photos/albums';
-import { listViewablePhotos } from '../../../domain/photos/comparison';
+import { listViewablePhotos } from '../../../domain/photos/photo';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppStatus } from '../../../hooks/useAppStatus';
 import { usePalette } from '../../../hooks/usePalette';
+import { describeAlbum } from '../photoText';
 import { useCountdown } from '../useCountdown';
 import { CameraOptions } from './CameraOptions';
 import { PhotoImage } from './PhotoImage';
@@ -104,6 +105,7 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
           <StageChip
             key={name}
             label={name}
+            aria-label={describeAlbum(name)}
             isSelected={name === album}
             onPress={() => onChange({ album: name })}
           />

@@ -56,7 +56,7 @@ export function Filmstrip({ photos, selectedId, onSelect }) {
 const styles = StyleSheet.create({
   strip: { height: 126 },
   content: { paddingHorizontal: spacing.md },
-  thumbnail: { width: 80, paddingHorizontal: 2, gap: spacing.xs },
+  thumbnail: { width: 84, paddingHorizontal: spacing.xs, gap: spacing.xs },
   image: {
     aspectRatio: PHOTO_ASPECT_RATIO,
     borderRadius: radii.field,

@@ -2,13 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipScroller } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { PHASE_STYLES } from '../../../constants/phases';
+import { describeAlbum } from '../photoText';
 
 /** `filter` is `{ album, phase }`, in which null matches every photo. */
 export function GalleryFilters({ albums, filter, onChange }) {
-  const renderChip = (fieldName, value, label) => (
+  const renderChip = (fieldName, value, label, spokenLabel = label) => (
     <Chip
       key={value}
       label={label}
+      aria-label={spokenLabel}
       isSelected={filter[fieldName] === value}
       onPress={() => onChange({ ...filter, [fieldName]: value })}
     />
@@ -18,7 +20,7 @@ export function GalleryFilters({ albums, filter, onChange }) {
     <View style={styles.filters}>
       <ChipScroller>
         {renderChip('album', null, 'All albums')}
-        {albums.map((album) => renderChip('album', album, album))}
+        {albums.map((album) => renderChip('album', album, album, describeAlbum(album)))}
       </ChipScroller>
       <ChipScroller>
         {renderChip('phase', null, 'All phases')}

@@ -14,6 +14,8 @@ export function PhotoImage({ localPath, draftUri, label, isCropped = false, styl
       contentFit={isCropped ? 'cover' : 'contain'}
       // The disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
+      // Otherwise iOS decodes and caches all 2,048 px, about 12 MB, for each thumbnail.
+      enforceEarlyResizing={isCropped}
       accessible={Boolean(label)}
       accessibilityLabel={label}
       style={[StyleSheet.absoluteFill, style]}

@@ -32,7 +32,7 @@ function TileBadge({ icon, label, isError = false, style }) {
   );
 }
 
-export const PhotoTile = memo(function PhotoTile({ photo }) {
+export const PhotoTile = memo(function PhotoTile({ photo, filter }) {
   const navigation = useNavigation();
   const palette = usePalette();
   const { id, localPath, takenAt, uploadState } = photo;
@@ -41,7 +41,7 @@ export const PhotoTile = memo(function PhotoTile({ photo }) {
   return (
     <Touchable
       aria-label={`${describePhoto(photo)}, ${localPath ? label : 'Not on this phone'}`}
-      onPress={() => navigation.navigate('PhotoDetail', { photoId: id })}
+      onPress={() => navigation.navigate('PhotoDetail', { photoId: id, filter })}
       style={[styles.tile, { backgroundColor: palette.border }]}
     >
       {localPath ? (

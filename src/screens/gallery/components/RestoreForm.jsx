@@ -37,7 +37,7 @@ export function RestoreForm() {
       )}
       {!hasPreviousBackup && !isShortScreen && <Illustration icon="cloud-download" />}
       <Card>
-        <AppText>Enter the code from Photo backup on the phone that took the photos.</AppText>
+        <AppText>Enter the code from Backup details on the phone that took the photos.</AppText>
         <FormField
           form={form}
           name="code"

@@ -27,7 +27,7 @@ export function SourceDeletionCard({ onDeleted }) {
   async function requestDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete the old backup?',
-      message: `The old code will no longer restore these photos. ${ownBackupText}`,
+      message: `${ownBackupText} If you still use the old phone, turn its backup off, or it will upload them again.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

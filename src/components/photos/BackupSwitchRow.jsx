@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../context/DialogContext';
-import { useActions } from '../../context/StoreContext';
+import { useServices } from '../../context/ServicesContext';
+import { useActions, useAppStore } from '../../context/StoreContext';
+import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
+import { SwitchRow } from '../ui';
+import { describeBackup } from './describeBackup';
 
 const ENABLE_DIALOG = {
   icon: 'cloud-upload',
@@ -20,15 +25,23 @@ const DISABLE_DIALOG = {
   ],
 };
 
-/** Returns `requestBackupChange(isOn)`, which asks the user and then turns backup on or off. */
-export function useBackupSwitch() {
+/** Asks, then turns backup on or off. Turning it on needs Pro, and leads to the recovery code. */
+export function BackupSwitchRow() {
+  const navigation = useNavigation();
+  const { backupApi } = useServices();
   const { enablePhotoBackup, disablePhotoBackup } = useActions();
   const { requestChoice, requestConfirmation } = useDialogs();
+  const isBackupOn = useAppStore((state) => state.profile.photoBackup);
+  const summary = useAppStore(describeBackup);
+  const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
 
   async function requestEnable() {
-    if (await requestConfirmation(ENABLE_DIALOG)) {
+    if (isReadOnly) {
+      navigation.navigate('Paywall');
+    } else if (await requestConfirmation(ENABLE_DIALOG)) {
       await enablePhotoBackup();
+      navigation.navigate('PhotoBackup');
     }
   }
 
@@ -39,5 +52,15 @@ export function useBackupSwitch() {
     }
   }
 
-  return (isOn) => runAction(isOn ? requestEnable : requestDisable);
+  return (
+    <SwitchRow
+      icon="cloud-upload"
+      iconColor="follicular"
+      title="Photo backup"
+      subtitle={backupApi ? summary : 'Unavailable in this version'}
+      value={isBackupOn}
+      isDisabled={!backupApi}
+      onChange={(isOn) => runAction(isOn ? requestEnable : requestDisable)}
+    />
+  );
 }

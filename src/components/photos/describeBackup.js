@@ -1,10 +1,9 @@
-import { useServices } from '../../context/ServicesContext';
-import { useAppStore } from '../../context/StoreContext';
 import { formatCount, formatNumber } from '../../domain/numbers';
 import { countUploadStates } from '../../domain/photos/uploadState';
 import { selectBackupQueue } from '../../store/backup/backupState';
 
-function describeBackup(state) {
+/** Returns the backup's status line, such as "8 backed up, 1 pending". */
+export function describeBackup(state) {
   const { uploadedCount, pendingCount, failedCount } = countUploadStates(state.photos);
   if (state.profile.photoBackup) {
     const countsByLabel = {
@@ -21,10 +20,4 @@ function describeBackup(state) {
     return 'Off, copies waiting to be deleted';
   }
   return uploadedCount > 0 ? `Off, ${formatCount(uploadedCount, 'copy', 'copies')} kept` : 'Off';
-}
-
-/** Returns the backup's status line, such as "8 backed up, 1 pending". */
-export function useBackupSummary() {
-  const summary = useAppStore(describeBackup);
-  return useServices().backupApi ? summary : 'Unavailable in this version';
 }
