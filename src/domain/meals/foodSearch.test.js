@@ -54,6 +54,16 @@ describe('searchServings', () => {
     expect(searchServings(query)[0]).toMatchObject({ food: { name }, grams });
   });
 
+  it('ranks plain chicken above chicken dishes', () => {
+    const names = searchServings('chicken').map(({ food }) => food.name);
+
+    expect(names.slice(0, 3)).toEqual([
+      'Chicken breast, cooked',
+      'Chicken breast, uncooked',
+      'Chicken thigh, skinless, cooked',
+    ]);
+  });
+
   it('returns every food while only the amount is typed', () => {
     expect(searchServings('150g')).toHaveLength(327);
   });
