@@ -15,7 +15,9 @@ test('train overview', async ({ app }) => {
   await app.captureScreen('train-detail', 'Repeat workout');
   await app.pressButton('Workout options');
   await app.pressButton('Save as routine');
-  await app.captureScreen('train-save-routine', 'Replace routine');
+  await app.captureScreen('train-routine-editor', 'Routine name');
+  await app.pressButton('Save');
+  await app.captureScreen('train-routine-error', 'You already have a routine');
   await app.pressButton('Close');
   await app.pressButton('Workout options');
   await app.pressButton('Edit workout');
@@ -35,6 +37,9 @@ test('train lapsed', async ({ app }) => {
 test('train first workout', async ({ app }) => {
   await openTrain(app, 'proEmpty');
   await app.captureScreen('train-empty', 'No workouts yet');
+  await app.pressButton('Create routine');
+  await app.captureScreen('train-routine-empty', 'New routine');
+  await app.pressButton('Close');
   await app.pressButton('New workout');
   await app.captureScreen('train-session-empty', 'What are you training?');
   await app.pressButton('Add exercise');

@@ -15,7 +15,7 @@ import {
   setBlockUnit,
   updateRow,
 } from './blocks';
-import { buildTemplate } from './workout';
+import { buildTemplate } from './routines';
 
 const SPLIT_WORKOUT = buildWorkout('2027-01-05', [
   buildSet(SQUAT, 60, 5),

@@ -1,5 +1,6 @@
 import libraryExercises from '../../data/exercises.json';
 import { memoizeByReference } from '../memoizeByReference';
+import { createNameSearch } from '../search';
 
 export const MUSCLE_GROUPS = [
   'Glutes',
@@ -48,6 +49,17 @@ const indexExercises = memoizeByReference(
 
 export function getExercise(customExercises, exerciseId) {
   return indexExercises(customExercises).get(exerciseId) ?? UNKNOWN_EXERCISE;
+}
+
+/** Returns `search(query)`, which matches names and, if `query` is one, a whole muscle group. */
+export function createExerciseSearch(exercises) {
+  const searchNames = createNameSearch(exercises);
+  return (query) => {
+    const groupExercises = exercises.filter(
+      ({ muscleGroup }) => muscleGroup.toLowerCase() === query.toLowerCase(),
+    );
+    return [...new Set([...searchNames(query), ...groupExercises])];
+  };
 }
 
 /** Returns whether the weight of `exercise` is assistance. The name covers imported ones too. */

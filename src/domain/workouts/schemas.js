@@ -8,6 +8,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 export const REPS_RANGE = { min: 1, max: 200 };
 export const WEIGHT_RANGE = { min: 0, max: 1000 };
+export const SET_COUNT_RANGE = { min: 1, max: 999 };
 
 const idSchema = string().required();
 const nameSchema = string()
@@ -62,7 +63,10 @@ export const routineSchema = object({
   id: idSchema,
   name: nameSchema,
   exercises: array(
-    object({ exerciseId: idSchema, setCount: number().integer().min(1).max(999).required() }),
+    object({
+      exerciseId: idSchema,
+      setCount: createNumberSchema({ ...SET_COUNT_RANGE, isInteger: true }),
+    }),
   )
     .min(1)
     .required(),

@@ -15,15 +15,6 @@ export const groupSets = memoizeByReference((sets) => {
   return groups;
 });
 
-/** Returns the `{ name, exercises }` that a routine stores and a repeated workout starts from. */
-export function buildTemplate({ name, sets }) {
-  const exercises = groupSets(sets).map((group) => ({
-    exerciseId: group.exerciseId,
-    setCount: group.sets.length,
-  }));
-  return { name, exercises };
-}
-
 /** Returns 0 only if the duration is unknown, as in some imported workouts. */
 export function getDurationMinutes({ startedAt, endedAt }) {
   const durationMs = Date.parse(endedAt) - Date.parse(startedAt);

@@ -31,7 +31,7 @@ const EQUIPMENT_OPTIONS = [
   { value: null, label: 'Something else' },
 ];
 
-function ChipField({ label, options, value, onChange }) {
+function ChipField({ label, options, value, isDisabled, onChange }) {
   return (
     <View>
       <AppText variant="caption" color="muted">
@@ -43,6 +43,7 @@ function ChipField({ label, options, value, onChange }) {
             key={option.label}
             label={option.label}
             isSelected={option.value === value}
+            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -71,6 +72,7 @@ export function ExerciseEditorScreen({ route }) {
     },
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  const fieldProps = { form, isDisabled: isReadOnly };
 
   const handleSave = form.handleSubmit(async (exercise) => {
     if (await runAction(() => saveCustomExercise(exercise), form.setError)) {
@@ -90,7 +92,7 @@ export function ExerciseEditorScreen({ route }) {
     <ProScreen feature="train" header={header}>
       <Card>
         <FormField
-          form={form}
+          {...fieldProps}
           name="name"
           component={TextField}
           label="Name"
@@ -98,21 +100,21 @@ export function ExerciseEditorScreen({ route }) {
           returnKeyType="done"
         />
         <FormField
-          form={form}
+          {...fieldProps}
           name="muscleGroup"
           component={ChipField}
           label="Main muscle group"
           options={MUSCLE_GROUP_OPTIONS}
         />
         <FormField
-          form={form}
+          {...fieldProps}
           name="equipment"
           component={ChipField}
           label="Equipment"
           options={EQUIPMENT_OPTIONS}
         />
         <FormField
-          form={form}
+          {...fieldProps}
           name="howTo"
           component={TextField}
           label="How to"

@@ -34,9 +34,10 @@ export function RecordsScreen({ navigation }) {
   const customExercises = useAppStore((state) => state.customExercises);
   const workouts = useAppStore((state) => state.workouts);
   const loggedIds = useMemo(() => listLoggedExerciseIds(workouts), [workouts]);
+  const header = <StackHeader title={loggedIds.length > 0 ? 'Records' : 'Exercises'} />;
 
   return (
-    <ProScreen feature="train" header={<StackHeader title="Records" />} isScrollable={false}>
+    <ProScreen feature="train" header={header} isScrollable={false}>
       <ExerciseSearchList
         exercises={listExercises(customExercises)}
         featuredIds={loggedIds}

@@ -1,6 +1,14 @@
 import { ProScreen } from '../../components/pro/ProScreen';
 import { TabHeader } from '../../components/TabHeader';
-import { Button, Card, EmptyState, ScreenList, SectionTitle } from '../../components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  ScreenList,
+  SectionTitle,
+} from '../../components/ui';
 import { ActiveWorkoutCard } from '../../components/workouts/ActiveWorkoutCard';
 import { useAppStore } from '../../context/StoreContext';
 import { listWorkouts } from '../../domain/workouts/history';
@@ -37,13 +45,22 @@ export function TrainScreen({ navigation }) {
         />
       </Card>
       <RoutineList />
-      <Button label="Browse exercises" variant="text" onPress={openRecords} />
+      <ListGroup>
+        <ListRow
+          icon="book"
+          title="Browse exercises"
+          subtitle="Step-by-step guides and easier options"
+          hasChevron
+          onPress={openRecords}
+        />
+      </ListGroup>
     </>
   );
   const overview = (
     <>
       {startAction && <Button {...startAction} />}
       <RoutineList />
+      <SectionTitle title="Progress" />
       <WeeklyCharts />
       <SectionTitle
         title="History"

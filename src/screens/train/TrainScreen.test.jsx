@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLapsedState, buildProState } from '../../../test/builders';
 import {
+  advanceTime,
   fillField,
   openTab,
   pickDate,
@@ -14,12 +15,10 @@ import {
   buildSet,
   buildWorkout,
   buildWorkoutCollection,
-  ROUTINE,
   SQUAT,
 } from '../../../test/workoutBuilders';
 
 const STORED_FIELDS = {
-  routines: [ROUTINE],
   workouts: buildWorkoutCollection(
     buildWorkout('2026-09-02', [buildSet(SQUAT, 40, 10)], { name: 'First try' }),
     buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10), buildSet(BENCH_PRESS, 6.80388555, 10)]),
@@ -40,7 +39,30 @@ async function selectWorkoutOption(label) {
   return services;
 }
 
+describe('New workout', () => {
+  it('shows no error after a double tap', async () => {
+    await openTrain();
+    const button = screen.getByRole('button', { name: 'New workout' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Finish or discard/)).toBeNull();
+  });
+});
+
 describe('the charts', () => {
+  it('state the change in volume since the week before', async () => {
+    const workouts = buildWorkoutCollection(
+      buildWorkout('2027-01-01', [buildSet(SQUAT, 50, 10)]),
+      buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10)]),
+    );
+    await openTrain(buildProState({ workouts }));
+
+    expect(screen.getByLabelText('Up 20% on the week before')).toBeOnTheScreen();
+  });
+
   it('show the volume of a tapped week in a longer range', async () => {
     await openTrain();
     await pressControl('radio', '6 months');
@@ -117,38 +139,5 @@ describe('a past workout', () => {
     expect(screen.getByText('60 kg × 10')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Workout options' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Repeat workout' })).toBeDisabled();
-  });
-});
-
-describe('a routine', () => {
-  it.each([
-    ['Fridays', 'Save routine', 2],
-    ['Strength', 'Replace routine', 1],
-  ])('named %s is created from a workout with %s', async (name, buttonName, expectedCount) => {
-    await selectWorkoutOption('Save as routine');
-    await fillField('Routine name', name);
-    await pressButton(buttonName);
-    await pressButton('Back');
-
-    expect(screen.getAllByLabelText(/^Start routine/)).toHaveLength(expectedCount);
-  });
-
-  it('can be renamed', async () => {
-    await openTrain();
-    await pressButton('Options for routine Strength');
-    await pressButton('Rename');
-    await fillField('Routine name', 'Mondays');
-    await pressButton('Save routine');
-
-    expect(screen.getByLabelText(/^Start routine/)).toHaveTextContent(/Mondays/);
-  });
-
-  it('is deleted after confirmation', async () => {
-    await openTrain();
-    await pressButton('Options for routine Strength');
-    await pressButton('Delete routine');
-    await pressButton('Delete');
-
-    expect(screen.queryByLabelText(/^Start routine/)).toBeNull();
   });
 });

@@ -5,10 +5,9 @@ import { useDialogs } from '../../context/DialogContext';
 import { useActions } from '../../context/StoreContext';
 import { formatFullDate } from '../../domain/dateFormats';
 import { formatCount } from '../../domain/numbers';
-import { buildTemplate } from '../../domain/workouts/workout';
+import { buildTemplate } from '../../domain/workouts/routines';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
-import { RoutineNameSheet } from './components/RoutineNameSheet';
 import { WorkoutReport } from './components/WorkoutReport';
 import { useWorkout } from './hooks/useWorkout';
 import { useWorkoutStart } from './hooks/useWorkoutStart';
@@ -20,8 +19,7 @@ export function WorkoutDetailScreen({ navigation, route }) {
   const isReadOnly = useIsReadOnly();
   const openNewWorkout = useWorkoutStart();
   const runAction = useActionRunner();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function requestDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -43,7 +41,11 @@ export function WorkoutDetailScreen({ navigation, route }) {
       icon: 'create',
       onPress: () => navigation.navigate('WorkoutEditor', { workoutId: workout.id }),
     },
-    { label: 'Save as routine', icon: 'bookmark', onPress: () => setOpenSheet('routine') },
+    {
+      label: 'Save as routine',
+      icon: 'bookmark',
+      onPress: () => navigation.navigate('RoutineEditor', { routine: buildTemplate(workout) }),
+    },
     {
       label: 'Delete workout',
       icon: 'trash',
@@ -59,7 +61,7 @@ export function WorkoutDetailScreen({ navigation, route }) {
           icon="ellipsis-horizontal"
           label="Workout options"
           isDisabled={isReadOnly}
-          onPress={() => setOpenSheet('menu')}
+          onPress={() => setIsMenuOpen(true)}
         />
       }
     />
@@ -76,11 +78,8 @@ export function WorkoutDetailScreen({ navigation, route }) {
   return (
     <ProScreen feature="train" header={header} footer={footer}>
       <WorkoutReport workout={workout} />
-      {openSheet === 'menu' && (
-        <MenuSheet title={workout.name} items={menuItems} onClose={closeSheet} />
-      )}
-      {openSheet === 'routine' && (
-        <RoutineNameSheet routine={buildTemplate(workout)} onClose={closeSheet} />
+      {isMenuOpen && (
+        <MenuSheet title={workout.name} items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}
     </ProScreen>
   );

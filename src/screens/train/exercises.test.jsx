@@ -35,6 +35,12 @@ describe('the exercise picker', () => {
     expect(screen.getByRole('checkbox', { name: 'Romanian deadlift' })).toBeOnTheScreen();
   });
 
+  it('finds the exercises of a typed muscle group', async () => {
+    await searchPicker('quads');
+
+    expect(screen.getByRole('checkbox', { name: 'Back squat' })).toBeOnTheScreen();
+  });
+
   it('filters by muscle group', async () => {
     await searchPicker('kettlebell');
     await pressControl('radio', 'Glutes');

@@ -2,6 +2,7 @@ import { ExerciseEditorScreen } from './ExerciseEditorScreen';
 import { ExercisePickerScreen } from './ExercisePickerScreen';
 import { ExerciseProgressScreen } from './ExerciseProgressScreen';
 import { RecordsScreen } from './RecordsScreen';
+import { RoutineEditorScreen } from './RoutineEditorScreen';
 import { SessionScreen } from './SessionScreen';
 import { WorkoutDetailScreen } from './WorkoutDetailScreen';
 import { WorkoutEditorScreen } from './WorkoutEditorScreen';
@@ -14,6 +15,7 @@ export const trainRoutes = [
   { name: 'WorkoutSummary', component: WorkoutSummaryScreen, isModal: true },
   { name: 'WorkoutDetail', component: WorkoutDetailScreen },
   { name: 'WorkoutEditor', component: WorkoutEditorScreen, isModal: true },
+  { name: 'RoutineEditor', component: RoutineEditorScreen, isModal: true },
   { name: 'Records', component: RecordsScreen },
   { name: 'ExerciseProgress', component: ExerciseProgressScreen },
 ];

@@ -9,6 +9,9 @@ export function createRoutineActions(context) {
   function saveRoutine(values) {
     assertProAccess(context);
     const { routines } = store.getState();
+    if (values.exercises.length === 0) {
+      throw new RuleError('noExercises', 'Add at least one exercise to this routine.');
+    }
     const routine = routineSchema.validateSync(values);
     if (findByName(removeById(routines, routine.id), routine.name)) {
       throw new RuleError('duplicateName', 'You already have a routine with this name.', 'name');

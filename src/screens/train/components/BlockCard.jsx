@@ -3,11 +3,11 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconButton, MenuSheet, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
-import { useSnackbar } from '../../../context/SnackbarContext';
 import { isAssisted } from '../../../domain/workouts/exercises';
-import { insertAt, removeById, updateById } from '../../../domain/workouts/lists';
+import { updateById } from '../../../domain/workouts/lists';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from '../hooks/useExercise';
+import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
 import { HowToSheet } from './HowToSheet';
 import { RestDurationSheet } from './RestDurationSheet';
 import { SetTable } from './SetTable';
@@ -22,22 +22,17 @@ export const BlockCard = memo(function BlockCard({
   const navigation = useNavigation();
   const exercise = useExercise(block.exerciseId);
   const isReadOnly = useIsReadOnly();
-  const showSnackbar = useSnackbar();
+  const listMenuItems = useExerciseMenuItems({
+    entry: block,
+    index,
+    entryCount: blockCount,
+    updateEntries: updateBlocks,
+  });
   const [openSheet, setOpenSheet] = useState(null);
 
   const closeSheet = () => setOpenSheet(null);
   const updateBlock = (transform) =>
     updateBlocks((blocks) => updateById(blocks, block.id, transform));
-  const insertBlock = (targetIndex) =>
-    updateBlocks((blocks) => insertAt(blocks, block, targetIndex));
-
-  function removeBlock() {
-    updateBlocks((blocks) => removeById(blocks, block.id));
-    showSnackbar({
-      message: `${exercise.name} removed`,
-      action: { label: 'Undo', onPress: () => insertBlock(index) },
-    });
-  }
 
   const menuItems = [
     {
@@ -46,25 +41,7 @@ export const BlockCard = memo(function BlockCard({
       onPress: () => navigation.navigate('ExerciseProgress', { exerciseId: block.exerciseId }),
     },
     { label: 'Rest time', icon: 'timer', onPress: () => setOpenSheet('restTime') },
-    {
-      label: 'Move up',
-      icon: 'arrow-up',
-      isDisabled: isReadOnly || index === 0,
-      onPress: () => insertBlock(index - 1),
-    },
-    {
-      label: 'Move down',
-      icon: 'arrow-down',
-      isDisabled: isReadOnly || index === blockCount - 1,
-      onPress: () => insertBlock(index + 1),
-    },
-    {
-      label: 'Remove exercise',
-      icon: 'trash',
-      isDestructive: true,
-      isDisabled: isReadOnly,
-      onPress: removeBlock,
-    },
+    ...listMenuItems,
   ];
 
   return (

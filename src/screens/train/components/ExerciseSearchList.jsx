@@ -9,8 +9,7 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
-import { createNameSearch } from '../../../domain/search';
-import { MUSCLE_GROUPS } from '../../../domain/workouts/exercises';
+import { createExerciseSearch, MUSCLE_GROUPS } from '../../../domain/workouts/exercises';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { SectionedListItem } from './SectionedListItem';
 
@@ -37,7 +36,7 @@ export function ExerciseSearchList({
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState(null);
   const deferredQuery = useDeferredValue(query.trim());
-  const searchExercises = useMemo(() => createNameSearch(exercises), [exercises]);
+  const searchExercises = useMemo(() => createExerciseSearch(exercises), [exercises]);
 
   const items = useMemo(() => {
     const matches = searchExercises(deferredQuery).filter(

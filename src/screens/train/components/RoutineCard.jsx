@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Card, Icon, IconButton, MenuSheet, Row, Touchable } from '../../../components/ui';
@@ -8,12 +9,13 @@ import { getExercise } from '../../../domain/workouts/exercises';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useWorkoutStart } from '../hooks/useWorkoutStart';
-import { RoutineNameSheet } from './RoutineNameSheet';
 
 // Part of the next card stays visible on every phone, which shows that the list scrolls.
 const CARD_WIDTH = 216;
 
+/** A starter `routine` has no `id`; editing it creates a stored one. */
 export function RoutineCard({ routine, isFullWidth }) {
+  const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const customExercises = useAppStore((state) => state.customExercises);
   const { deleteRoutine } = useActions();
@@ -21,9 +23,8 @@ export function RoutineCard({ routine, isFullWidth }) {
   const isReadOnly = useIsReadOnly();
   const openNewWorkout = useWorkoutStart();
   const runAction = useActionRunner();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const closeSheet = () => setOpenSheet(null);
   const fullWidth = width - 2 * spacing.lg;
   const startColor = isReadOnly ? 'muted' : 'primary';
   const exerciseNames = routine.exercises.map(
@@ -42,10 +43,17 @@ export function RoutineCard({ routine, isFullWidth }) {
     }
   }
 
-  const menuItems = [
-    { label: 'Rename', icon: 'create', onPress: () => setOpenSheet('rename') },
-    { label: 'Delete routine', icon: 'trash', isDestructive: true, onPress: requestDeletion },
-  ];
+  const editItem = {
+    label: 'Edit routine',
+    icon: 'create',
+    onPress: () => navigation.navigate('RoutineEditor', { routine }),
+  };
+  const deleteItem = {
+    label: 'Delete routine',
+    icon: 'trash',
+    isDestructive: true,
+    onPress: requestDeletion,
+  };
 
   return (
     <Card
@@ -78,13 +86,16 @@ export function RoutineCard({ routine, isFullWidth }) {
         label={`Options for routine ${routine.name}`}
         variant="plain"
         isDisabled={isReadOnly}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsMenuOpen(true)}
         style={styles.menuButton}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet title={routine.name} items={menuItems} onClose={closeSheet} />
+      {isMenuOpen && (
+        <MenuSheet
+          title={routine.name}
+          items={routine.id ? [editItem, deleteItem] : [editItem]}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
-      {openSheet === 'rename' && <RoutineNameSheet routine={routine} onClose={closeSheet} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, FieldError } from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
 import { isRowComplete, parseRow } from '../../../domain/workouts/rows';
 import { formatSet } from '../../../domain/workouts/workoutFormats';
 import { SetCheckbox } from './SetCheckbox';
@@ -60,7 +61,7 @@ export function SetRow({
   }
 
   return (
-    <View>
+    <View style={styles.row}>
       <SwipeToDelete isDisabled={isReadOnly} onDelete={onDelete}>
         <SetColumns
           number={
@@ -109,3 +110,7 @@ export function SetRow({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+});

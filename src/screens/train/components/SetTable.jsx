@@ -32,7 +32,7 @@ export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged
   function deleteRow(row, index) {
     updateBlock((current) => ({ ...current, rows: removeById(current.rows, row.id) }));
     showSnackbar({
-      message: `Set ${index + 1} deleted`,
+      message: `Set ${index + 1} deleted.`,
       action: { label: 'Undo', onPress: () => insertRow(row, index) },
     });
   }

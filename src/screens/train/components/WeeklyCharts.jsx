@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { ChartCard } from '../../../components/charts/ChartCard';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { SegmentedControl, Tag } from '../../../components/ui';
@@ -21,12 +22,15 @@ const RANGES = [
 
 function ChangeTag({ percentage }) {
   const isIncrease = percentage > 0;
+  const label = `${formatNumber(Math.abs(percentage))}%`;
   return (
-    <Tag
-      label={`${isIncrease ? '+' : '−'}${formatNumber(Math.abs(percentage))}%`}
-      icon={isIncrease ? 'arrow-up' : 'arrow-down'}
-      color={isIncrease ? 'success' : 'muted'}
-    />
+    <View accessible aria-label={`${isIncrease ? 'Up' : 'Down'} ${label} on the week before`}>
+      <Tag
+        label={label}
+        icon={isIncrease ? 'arrow-up' : 'arrow-down'}
+        color={isIncrease ? 'success' : 'muted'}
+      />
+    </View>
   );
 }
 

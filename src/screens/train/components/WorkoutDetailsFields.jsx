@@ -9,32 +9,35 @@ import {
   TimeField,
 } from '../../../components/ui';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../domain/workouts/schemas';
+import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useToday } from '../../../hooks/useToday';
 
 /** The fields of `workoutDetailsSchema`. */
 export function WorkoutDetailsFields({ form }) {
   const today = useToday();
+  const fieldProps = { form, isDisabled: useIsReadOnly() };
+
   return (
     <Card>
       <FormField
-        form={form}
+        {...fieldProps}
         name="name"
         component={TextField}
         label="Workout name"
         maxLength={MAX_NAME_LENGTH}
         nextName="durationMinutes"
       />
-      <FormField form={form} name="date" component={DateField} label="Date" today={today} />
+      <FormField {...fieldProps} name="date" component={DateField} label="Date" today={today} />
       <Row gap="md" style={styles.row}>
         <FormField
-          form={form}
+          {...fieldProps}
           name="startTime"
           component={TimeField}
           label="Start"
           style={styles.field}
         />
         <FormField
-          form={form}
+          {...fieldProps}
           name="durationMinutes"
           component={NumberField}
           label="Duration"
@@ -46,7 +49,7 @@ export function WorkoutDetailsFields({ form }) {
         />
       </Row>
       <FormField
-        form={form}
+        {...fieldProps}
         name="note"
         component={TextField}
         label="Note"

@@ -10,7 +10,10 @@ export function useWorkoutStart() {
 
   return (template) =>
     runAction(() => {
-      startWorkout(template);
-      navigation.navigate('Session');
+      // The second tap of a double tap arrives after the screen has lost focus.
+      if (navigation.isFocused()) {
+        startWorkout(template);
+        navigation.navigate('Session');
+      }
     });
 }

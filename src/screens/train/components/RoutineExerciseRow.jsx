@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, IconButton, MenuSheet, Row, Stepper } from '../../../components/ui';
+import { spacing } from '../../../constants/layout';
+import { SET_COUNT_RANGE } from '../../../domain/workouts/schemas';
+import { useExercise } from '../hooks/useExercise';
+import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
+
+const MIN_TITLE_WIDTH = 116;
+
+export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
+  const { fontScale } = useWindowDimensions();
+  const exercise = useExercise(entry.exerciseId);
+  const menuItems = useExerciseMenuItems({ entry, ...listProps });
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <Row gap="xs" isWrapping style={styles.row}>
+      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <AppText variant="row" role="heading">
+          {exercise.name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {exercise.muscleGroup}
+        </AppText>
+      </View>
+      <View style={styles.controls}>
+        <Stepper
+          label={`sets of ${exercise.name}`}
+          value={entry.setCount}
+          unit={entry.setCount === 1 ? 'set' : 'sets'}
+          onChange={onSetCountChange}
+          {...SET_COUNT_RANGE}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${exercise.name}`}
+          variant="plain"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      {isMenuOpen && (
+        <MenuSheet title={exercise.name} items={menuItems} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  // On one line the titles take the spare width; on two, the controls span the second line.
+  titles: { flexGrow: 100 },
+  controls: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.sm,
+  },
+});

@@ -1,0 +1,48 @@
+import { useSnackbar } from '../../../context/SnackbarContext';
+import { insertAt, removeById } from '../../../domain/workouts/lists';
+import { useIsReadOnly } from '../../../hooks/useAccessLevel';
+import { useExercise } from './useExercise';
+
+/**
+ * Returns the menu items that move and remove `entry`, the `{ id, exerciseId }` at `index` of a
+ * list that is changed through `updateEntries(transform)`.
+ */
+export function useExerciseMenuItems({ entry, index, entryCount, updateEntries }) {
+  const exercise = useExercise(entry.exerciseId);
+  const isReadOnly = useIsReadOnly();
+  const showSnackbar = useSnackbar();
+
+  function insertEntry(targetIndex) {
+    updateEntries((entries) => insertAt(entries, entry, targetIndex));
+  }
+
+  function removeEntry() {
+    updateEntries((entries) => removeById(entries, entry.id));
+    showSnackbar({
+      message: `${exercise.name} removed.`,
+      action: { label: 'Undo', onPress: () => insertEntry(index) },
+    });
+  }
+
+  return [
+    {
+      label: 'Move up',
+      icon: 'arrow-up',
+      isDisabled: isReadOnly || index === 0,
+      onPress: () => insertEntry(index - 1),
+    },
+    {
+      label: 'Move down',
+      icon: 'arrow-down',
+      isDisabled: isReadOnly || index === entryCount - 1,
+      onPress: () => insertEntry(index + 1),
+    },
+    {
+      label: 'Remove exercise',
+      icon: 'trash',
+      isDestructive: true,
+      isDisabled: isReadOnly,
+      onPress: removeEntry,
+    },
+  ];
+}
