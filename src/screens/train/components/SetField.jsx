@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { radii, sizes } from '../../../constants/layout';
 import { typography } from '../../../constants/typography';
 import { formatRowValue } from '../../../domain/workouts/workoutFormats';
@@ -7,6 +7,10 @@ import { usePalette } from '../../../hooks/usePalette';
 
 // Six characters must fit the narrowest column.
 const MAX_FIELD_FONT_SCALE = 1.6;
+
+// On Android a centered single-line input counts as scrollable, so a drag that starts on it would
+// not scroll the workout.
+const IS_MULTILINE = Platform.OS === 'android';
 
 /** One number of a set row. A placeholder is also lighter in weight, so color is not the only cue. */
 export function SetField({ label, value, placeholder, hasError, isDisabled, onChange, ...props }) {
@@ -28,6 +32,8 @@ export function SetField({ label, value, placeholder, hasError, isDisabled, onCh
       placeholderTextColor={palette.muted}
       cursorColor={palette.primary}
       editable={!isDisabled}
+      multiline={IS_MULTILINE}
+      submitBehavior="blurAndSubmit"
       selectTextOnFocus
       maxLength={7}
       maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
