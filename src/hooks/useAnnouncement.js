@@ -3,8 +3,8 @@ import { useContext, useEffect, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 
 /**
- * Has a screen reader speak each new, non-empty `message` of the focused screen. It replaces
- * `aria-live` and `role="alert"`: iOS has no live regions, and Text ignores `aria-live`.
+ * Has a screen reader speak each new, non-empty `message` of the focused screen. A phone does not
+ * announce `role="alert"`, and iOS has no live regions.
  */
 export function useAnnouncement(message, { isSilentOnMount = false } = {}) {
   const { screenReader } = useServices();

@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { MAX_FONT_SCALE, typography } from '../../constants/typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 
 // Headings are already large, so they grow less, as the platforms' own do.
@@ -12,6 +14,14 @@ function getMaxFontScale(variant) {
 function scaleTextStyle(style, scale) {
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
   return [style, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }];
+}
+
+/** Implements `aria-live` for string and number `children`; Text itself ignores it. */
+function LiveText(props) {
+  useAnnouncement(Children.toArray(props.children).join(''), {
+    isSilentOnMount: props['aria-live'] !== 'assertive',
+  });
+  return <Text {...props} />;
 }
 
 /** `variant` is a key of `typography`, and `color` a key of the palette. */
@@ -37,9 +47,10 @@ export function AppText({
     Platform.OS === 'android' &&
     allowFontScaling &&
     PixelRatio.getFontScale() > maxFontSizeMultiplier;
+  const TextComponent = props['aria-live'] ? LiveText : Text;
 
   return (
-    <Text
+    <TextComponent
       allowFontScaling={allowFontScaling && !isScaleFixed}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={isScaleFixed ? scaleTextStyle(textStyle, maxFontSizeMultiplier) : textStyle}

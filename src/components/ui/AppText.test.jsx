@@ -1,5 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
+import { createFakeScreenReader } from '../../../dev/fakes/createFakeScreenReader';
+import { ServicesContext } from '../../context/ServicesContext';
 import { AppText } from './AppText';
 
 function renderTag(fontScale) {
@@ -13,6 +15,18 @@ function renderTag(fontScale) {
 }
 
 describe('AppText', () => {
+  it.each([
+    ['polite', ['2']],
+    ['assertive', ['3', '2']],
+  ])('with aria-live %s, announces %j', (politeness, expectedAnnouncements) => {
+    const services = { screenReader: createFakeScreenReader() };
+    const wrapper = (props) => <ServicesContext value={services} {...props} />;
+    render(<AppText aria-live={politeness}>{3}</AppText>, { wrapper });
+    screen.rerender(<AppText aria-live={politeness}>{2}</AppText>);
+
+    expect(services.screenReader.announcements).toEqual(expectedAnnouncements);
+  });
+
   it('leaves a scale within its limit to the system', () => {
     const text = renderTag(1.15);
 
