@@ -5,7 +5,7 @@ import { getSpokenPhaseName, PHASE_STYLES } from '../../constants/phases';
 import { GRAPHIC_MAX_FONT_SCALE } from '../../constants/typography';
 import { PHASES } from '../../domain/cycle/phase';
 import { usePalette } from '../../hooks/usePalette';
-import { AppText, Icon, Row, Touchable } from '../ui';
+import { AppText, Icon, TabList, Touchable } from '../ui';
 
 function PhaseTab({ phase, isSelected, onPress }) {
   const palette = usePalette();
@@ -39,7 +39,7 @@ function PhaseTab({ phase, isSelected, onPress }) {
 
 export function PhaseTabs({ value, onChange }) {
   return (
-    <Row role="tablist" aria-label="Phase">
+    <TabList aria-label="Phase" style={styles.tabs}>
       {PHASES.map((phase) => (
         <PhaseTab
           key={phase}
@@ -48,11 +48,12 @@ export function PhaseTabs({ value, onChange }) {
           onPress={() => onChange(phase)}
         />
       ))}
-    </Row>
+    </TabList>
   );
 }
 
 const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', gap: spacing.sm },
   tab: {
     flex: 1,
     alignItems: 'center',

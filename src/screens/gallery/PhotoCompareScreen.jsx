@@ -59,8 +59,8 @@ export function PhotoCompareScreen({ route }) {
       actions={<StageChip icon="swap-horizontal" label="Swap" onPress={swapPhotos} />}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View accessible aria-live="polite" style={styles.text}>
-          <AppText variant="section" color="onStage" align="center">
+        <View accessible style={styles.text}>
+          <AppText variant="section" color="onStage" align="center" aria-live="polite">
             {formatTimeBetween(left.takenAt, right.takenAt)}
           </AppText>
           <AppText variant="caption" color="onStage" align="center" style={styles.secondary}>
