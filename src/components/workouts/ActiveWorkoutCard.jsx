@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from '../../context/StoreContext';
 import { formatCount } from '../../domain/numbers';
 import { getActiveWorkoutName } from '../../domain/workouts/activeWorkout';
@@ -8,17 +9,27 @@ import { usePalette } from '../../hooks/usePalette';
 import { AppText, Card, Icon, Row } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
 
+/** Selects only what the card shows, so that typing in the session does not render it. */
+function selectSummary({ activeWorkout }) {
+  return (
+    activeWorkout && {
+      name: getActiveWorkoutName(activeWorkout),
+      startedAt: activeWorkout.startedAt,
+      setCountText: formatCount(listLoggedSets(activeWorkout.blocks).length, 'set'),
+    }
+  );
+}
+
 /** Resumes the active workout. Renders nothing if there is none. */
 export function ActiveWorkoutCard() {
   const navigation = useNavigation();
   const { primary } = usePalette();
-  const activeWorkout = useAppStore((state) => state.activeWorkout);
-  if (!activeWorkout) {
+  const summary = useAppStore(useShallow(selectSummary));
+  if (!summary) {
     return null;
   }
 
-  const name = getActiveWorkoutName(activeWorkout);
-  const setCountText = formatCount(listLoggedSets(activeWorkout.blocks).length, 'set');
+  const { name, startedAt, setCountText } = summary;
   return (
     <Card
       aria-label={`Resume ${name}, ${setCountText} logged`}
@@ -34,7 +45,7 @@ export function ActiveWorkoutCard() {
             {name}
           </AppText>
           <AppText variant="caption" color="onPrimary" isTabular>
-            <ElapsedTime startedAt={activeWorkout.startedAt} /> · {setCountText}
+            <ElapsedTime startedAt={startedAt} /> · {setCountText}
           </AppText>
         </View>
         <Row gap="xs">

@@ -1,4 +1,4 @@
-import { compareChronologically } from '../dates';
+import { compareChronologically, getMonth } from '../dates';
 import { memoizeByReference } from '../memoizeByReference';
 import { listMonths } from '../monthlyRecords';
 import { groupSets } from './workout';
@@ -25,31 +25,56 @@ export const listWorkouts = memoizeByReference((workouts) =>
   [].concat(...listMonths(workouts).map((month) => sortNewestFirst(workouts[month]))),
 );
 
-/** Maps each exercise id of one month to its entries, newest first. */
-const indexMonth = memoizeByReference((monthWorkouts) => {
-  const entriesByExerciseId = new Map();
-  for (const workout of sortNewestFirst(monthWorkouts)) {
-    for (const { exerciseId, sets } of groupSets(workout.sets)) {
-      const entries = entriesByExerciseId.get(exerciseId) ?? [];
-      const earlierSets = entries.at(-1)?.workout === workout ? entries.pop().sets : [];
-      entries.push({ workout, sets: earlierSets.concat(sets) });
-      entriesByExerciseId.set(exerciseId, entries);
-    }
+/** Returns the exercise ids of one month, most recent first. */
+const collectExerciseIds = memoizeByReference((monthWorkouts) => {
+  const exerciseIds = new Set();
+  for (const { sets } of sortNewestFirst(monthWorkouts)) {
+    sets.forEach((set) => exerciseIds.add(set.exerciseId));
   }
-  return entriesByExerciseId;
+  return exerciseIds;
 });
+
+const getEntryCache = memoizeByReference(() => new Map());
+
+/** Returns the exercise's entries in one month, newest first, or undefined if it has none. */
+function findMonthEntries(monthWorkouts, exerciseId) {
+  const entriesByExerciseId = getEntryCache(monthWorkouts);
+  if (!entriesByExerciseId.has(exerciseId) && collectExerciseIds(monthWorkouts).has(exerciseId)) {
+    const isExerciseSet = (set) => set.exerciseId === exerciseId;
+    const entries = sortNewestFirst(monthWorkouts)
+      .map((workout) => ({ workout, sets: workout.sets.filter(isExerciseSet) }))
+      .filter(({ sets }) => sets.length > 0);
+    entriesByExerciseId.set(exerciseId, entries);
+  }
+  return entriesByExerciseId.get(exerciseId);
+}
 
 /** Returns one array of entries for each month in which the exercise occurs, newest first. */
 export function listEntriesByMonth(workouts, exerciseId) {
   return listMonths(workouts)
-    .map((month) => indexMonth(workouts[month]).get(exerciseId))
+    .map((month) => findMonthEntries(workouts[month], exerciseId))
     .filter(Boolean);
+}
+
+/**
+ * Yields what `listEntriesByMonth` returns, limited to the workouts before `workout`. A month is
+ * read only when it is reached, and keeps its reference if it is wholly before `workout`.
+ */
+export function* iterateEarlierEntries({ workouts, workout, exerciseId }) {
+  const isEarlier = (entry) => isWorkoutBefore(entry.workout, workout);
+  const lastMonth = getMonth(workout.date);
+  for (const month of listMonths(workouts)) {
+    const entries = month <= lastMonth && findMonthEntries(workouts[month], exerciseId);
+    if (entries && isEarlier(entries.at(-1))) {
+      yield isEarlier(entries[0]) ? entries : entries.filter(isEarlier);
+    }
+  }
 }
 
 /** Returns the exercise ids of the latest `monthCount` months with workouts, most recent first. */
 export function listLoggedExerciseIds(workouts, monthCount = Infinity) {
   const months = listMonths(workouts).slice(0, monthCount);
-  return [...new Set(months.flatMap((month) => [...indexMonth(workouts[month]).keys()]))];
+  return [...new Set(months.flatMap((month) => [...collectExerciseIds(workouts[month])]))];
 }
 
 /**
@@ -57,19 +82,15 @@ export function listLoggedExerciseIds(workouts, monthCount = Infinity) {
  * had several groups of sets there, `groupIndex` selects one.
  */
 export function findPreviousSets({ workouts, workout, exerciseId, groupIndex }) {
-  for (const month of listMonths(workouts)) {
-    const entry = indexMonth(workouts[month])
-      .get(exerciseId)
-      ?.find((candidate) => isWorkoutBefore(candidate.workout, workout));
-    if (entry) {
-      const groups = groupSets(entry.workout.sets).filter(
-        (group) => group.exerciseId === exerciseId,
-      );
-      const { sets } = groups[groupIndex] ?? groups.at(-1);
-      return sets.map(({ reps, weight, unit }) => ({ reps, weight, unit }));
-    }
+  const [latestEntries] = iterateEarlierEntries({ workouts, workout, exerciseId });
+  if (!latestEntries) {
+    return [];
   }
-  return [];
+  const groups = groupSets(latestEntries[0].workout.sets).filter(
+    (group) => group.exerciseId === exerciseId,
+  );
+  const { sets } = groups[groupIndex] ?? groups.at(-1);
+  return sets.map(({ reps, weight, unit }) => ({ reps, weight, unit }));
 }
 
 export function isExerciseReferenced({ workouts, activeWorkout, routines }, exerciseId) {

@@ -1,6 +1,6 @@
 import { memoizeByReference } from '../memoizeByReference';
 import { getExercise, isAssisted, isWeightOptional } from './exercises';
-import { isWorkoutBefore, listEntriesByMonth } from './history';
+import { isWorkoutBefore, iterateEarlierEntries } from './history';
 import { convertWeight } from './volume';
 
 const MAX_ESTIMATE_REPS = 20;
@@ -66,7 +66,7 @@ function findRecordResult(entriesByMonth, metric) {
 }
 
 function listMetrics(exercise, entriesByMonth) {
-  if (findRecordResult(entriesByMonth, 'weight').set.weight === 0) {
+  if (entriesByMonth.every((entries) => findBestResult(entries, 'weight').set.weight === 0)) {
     return ['reps'];
   }
   if (isAssisted(exercise)) {
@@ -89,27 +89,36 @@ export function listExerciseRecords(exercise, entriesByMonth) {
   }));
 }
 
-/** Keeps the reference of each month that is wholly before `workout`, and so its cached results. */
-function selectEntriesBefore(entriesByMonth, workout) {
-  const isEarlier = (entry) => isWorkoutBefore(entry.workout, workout);
-  return entriesByMonth
-    .map((entries) => (isEarlier(entries[0]) ? entries : entries.filter(isEarlier)))
-    .filter((entries) => entries.length > 0);
+/** Stops at the first month with a result as good, so only a new record reads the whole history. */
+function isImprovement({ metric, score }, entriesByMonth) {
+  for (const entries of entriesByMonth) {
+    if (score <= findBestResult(entries, metric).score + RECORD_TOLERANCE) {
+      return false;
+    }
+  }
+  return true;
+}
+
+function listNewExerciseRecords({ workout, workouts, customExercises }, exerciseId) {
+  const query = { workouts, workout, exerciseId };
+  const entries = [{ workout, sets: workout.sets.filter((set) => set.exerciseId === exerciseId) }];
+  const improvements = Object.keys(METRICS)
+    .map((metric) => ({ metric, ...computeBestResult(entries, metric) }))
+    .filter((result) => isImprovement(result, iterateEarlierEntries(query)));
+  const earlierEntries = improvements.length > 0 ? [...iterateEarlierEntries(query)] : [];
+  if (earlierEntries.length === 0) {
+    return [];
+  }
+  const exercise = getExercise(customExercises, exerciseId);
+  return listMetrics(exercise, [entries, ...earlierEntries]).flatMap((metric) =>
+    improvements.filter((result) => result.metric === metric),
+  );
 }
 
 /** Returns each `{ metric, set }` of `workout` that improved on all earlier sets of its exercise. */
 export function listNewRecords({ workout, workouts, customExercises }) {
   const exerciseIds = [...new Set(workout.sets.map((set) => set.exerciseId))];
-  return exerciseIds.flatMap((exerciseId) => {
-    const earlierEntries = selectEntriesBefore(listEntriesByMonth(workouts, exerciseId), workout);
-    if (earlierEntries.length === 0) {
-      return [];
-    }
-    const entry = { workout, sets: workout.sets.filter((set) => set.exerciseId === exerciseId) };
-    const exercise = getExercise(customExercises, exerciseId);
-    return listExerciseRecords(exercise, [[entry], ...earlierEntries]).filter(
-      ({ metric, score }) =>
-        score > findRecordResult(earlierEntries, metric).score + RECORD_TOLERANCE,
-    );
-  });
+  return exerciseIds.flatMap((exerciseId) =>
+    listNewExerciseRecords({ workout, workouts, customExercises }, exerciseId),
+  );
 }

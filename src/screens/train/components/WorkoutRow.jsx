@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, IconTile, Row, Touchable } from '../../../components/ui';
@@ -12,11 +13,22 @@ import { useToday } from '../../../hooks/useToday';
 import { useNewRecords } from '../hooks/useNewRecords';
 import { useWeightUnit } from '../hooks/useWeightUnit';
 
-export function WorkoutRow({ workout }) {
+function WorkoutIcon({ workout }) {
+  const recordCount = useNewRecords(workout).length;
+  if (recordCount === 0) {
+    return <IconTile icon="barbell" />;
+  }
+  return (
+    <View role="img" aria-label={formatCount(recordCount, 'new record')}>
+      <IconTile icon="trophy" color="pro" />
+    </View>
+  );
+}
+
+export const WorkoutRow = memo(function WorkoutRow({ workout }) {
   const navigation = useNavigation();
   const today = useToday();
   const weightUnit = useWeightUnit();
-  const recordCount = useNewRecords(workout).length;
   const volume = getWorkoutVolumes(workout)[weightUnit];
   const details = [
     formatRelativeDate(workout.date, today),
@@ -29,13 +41,7 @@ export function WorkoutRow({ workout }) {
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
       style={styles.row}
     >
-      {recordCount > 0 ? (
-        <View role="img" aria-label={formatCount(recordCount, 'new record')}>
-          <IconTile icon="trophy" color="pro" />
-        </View>
-      ) : (
-        <IconTile icon="barbell" />
-      )}
+      <WorkoutIcon workout={workout} />
       <View style={styles.text}>
         <Row isSpread style={styles.heading}>
           <AppText variant="row" numberOfLines={2} style={styles.name}>
@@ -49,7 +55,7 @@ export function WorkoutRow({ workout }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

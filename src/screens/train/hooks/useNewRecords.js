@@ -4,7 +4,7 @@ import { listNewRecords } from '../../../domain/workouts/records';
 
 const NO_WORKOUTS = {};
 
-/** The first call after launch summarizes every month, so it is deferred past the first paint. */
+/** Confirming a record reads every earlier month, so it is deferred past the first paint. */
 export function useNewRecords(workout) {
   const storedWorkouts = useAppStore((state) => state.workouts);
   const customExercises = useAppStore((state) => state.customExercises);
