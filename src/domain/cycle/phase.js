@@ -27,8 +27,19 @@ export function getPhaseOfDay(phaseRanges, cycleDay) {
   return phaseRanges.find(({ lastDay }) => cycleDay <= lastDay)?.phase ?? 'late';
 }
 
+/** Binary search for the last cycle that starts on or before `date`. Returns -1 if none does. */
 function findCycleIndex(cycles, date) {
-  return cycles.findLastIndex(({ startDate }) => startDate <= date);
+  let lowIndex = 0;
+  let highIndex = cycles.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (cycles[middleIndex].startDate <= date) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex - 1;
 }
 
 export function listCyclePhaseRanges(cycles, index, profile) {
