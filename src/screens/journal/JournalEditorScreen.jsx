@@ -12,28 +12,24 @@ function EntryEditor({ date }) {
   const scrollRef = useRef(null);
   const isReadOnly = useIsReadOnly();
   const form = useEntryForm(date, () => scrollRef.current.scrollTo({ y: 0 }));
-  const fieldProps = {
-    values: form.values,
-    errors: form.errors,
-    isDisabled: isReadOnly,
-    onChange: form.changeValues,
-  };
+  const { values, errors } = form;
+  const fieldProps = { isDisabled: isReadOnly, onChange: form.changeValues };
 
   const header = (
     <StackHeader
       backButton="close"
       action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={form.saveEntry} />}
     >
-      <EntryDateButton date={form.values.date} isDisabled={isReadOnly} onChange={form.changeDate} />
+      <EntryDateButton date={values.date} isDisabled={isReadOnly} onChange={form.changeDate} />
     </StackHeader>
   );
 
   return (
     <ProScreen feature="journal" header={header} scrollRef={scrollRef}>
-      {form.errors.date && <Banner tone="danger" message={form.errors.date} />}
-      <EntryMoodCard {...fieldProps} />
-      <TagPicker {...fieldProps} />
-      <EntryTextFields {...fieldProps} />
+      {errors.date && <Banner tone="danger" message={errors.date} />}
+      <EntryMoodCard date={values.date} mood={values.mood} error={errors.mood} {...fieldProps} />
+      <TagPicker moodTags={values.moodTags} error={errors.moodTags} {...fieldProps} />
+      <EntryTextFields values={values} errors={errors} {...fieldProps} />
       {!form.isNew && (
         <Button
           label="Delete entry"

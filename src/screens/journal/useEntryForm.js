@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useStoredEntry } from '../../components/journal/useStoredEntry';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -36,10 +36,14 @@ export function useEntryForm(date, onError) {
     onError();
   }
 
-  function changeValues(changes) {
-    setErrors({});
-    actions.updateJournalDraft(date, changes);
-  }
+  // Stable, so that typing does not render the mood and tag pickers.
+  const changeValues = useCallback(
+    (changes) => {
+      setErrors({});
+      actions.updateJournalDraft(date, changes);
+    },
+    [actions, date],
+  );
 
   function changeDate(targetDate) {
     setErrors({});

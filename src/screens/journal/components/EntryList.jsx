@@ -4,7 +4,7 @@ import { AppText, ListGroupItem, ScreenList, SectionTitle } from '../../../compo
 import { spacing } from '../../../constants/layout';
 import { useAppStore } from '../../../context/StoreContext';
 import { formatMonth } from '../../../domain/dateFormats';
-import { buildEntryListItems } from '../../../domain/journal/entryList';
+import { buildEntryListItems, getEntryPreview } from '../../../domain/journal/entryList';
 import { formatCount } from '../../../domain/numbers';
 import { EntryRow } from './EntryRow';
 
@@ -37,7 +37,7 @@ export function EntryList({ query, ...props }) {
     }
     return (
       <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <EntryRow entry={item.entry} query={query} />
+        <EntryRow entry={item.entry} preview={getEntryPreview(item.entry, query)} />
       </ListGroupItem>
     );
   }

@@ -1,14 +1,19 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { MoodPicker } from '../../../components/journal/MoodPicker';
 import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, Card, FieldError, Row } from '../../../components/ui';
 import { getCycleStatus } from '../../../domain/cycle/phase';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
 
-export function EntryMoodCard({ values, errors, isDisabled, onChange }) {
+export const EntryMoodCard = memo(function EntryMoodCard({
+  date,
+  mood,
+  error,
+  isDisabled,
+  onChange,
+}) {
   const { cycles, profile } = useCycleOverview();
-  const { date } = values;
-  const status = useMemo(() => getCycleStatus({ cycles, profile, date }), [cycles, profile, date]);
+  const status = getCycleStatus({ cycles, profile, date });
 
   return (
     <Card>
@@ -19,11 +24,11 @@ export function EntryMoodCard({ values, errors, isDisabled, onChange }) {
         <PhaseChip phase={status?.phase} />
       </Row>
       <MoodPicker
-        value={values.mood}
+        value={mood}
         isDisabled={isDisabled}
-        onChange={(mood) => onChange({ mood })}
+        onChange={(value) => onChange({ mood: value })}
       />
-      <FieldError message={errors.mood} />
+      <FieldError message={error} />
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '../../../components/journal/MoodFace';
 import { PhaseChip } from '../../../components/PhaseChip';
@@ -8,12 +9,10 @@ import { getSpokenPhaseName } from '../../../constants/phases';
 import { formatLongDate } from '../../../domain/dateFormats';
 import { toMoment } from '../../../domain/dates';
 import { MOOD_LABELS } from '../../../domain/journal/entry';
-import { getEntryPreview } from '../../../domain/journal/entryList';
 
-export function EntryRow({ entry, query }) {
+export const EntryRow = memo(function EntryRow({ entry, preview }) {
   const navigation = useNavigation();
   const { date, mood, phase } = entry;
-  const preview = getEntryPreview(entry, query);
   const spokenParts = new Set([
     formatLongDate(date),
     MOOD_LABELS[mood],
@@ -40,7 +39,7 @@ export function EntryRow({ entry, query }) {
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },

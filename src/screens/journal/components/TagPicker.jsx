@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipScroller, FieldError, Row, Tag } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 import { addTag, groupTagOptions, normalizeTag, toggleTag } from '../../../domain/journal/tags';
 import { NewTagSheet } from './NewTagSheet';
 
-export function TagPicker({ values: { moodTags }, errors, isDisabled, onChange }) {
+export const TagPicker = memo(function TagPicker({ moodTags, error, isDisabled, onChange }) {
   const journalEntries = useAppStore((state) => state.journalEntries);
   const [isAdding, setIsAdding] = useState(false);
   // Saved and typed tags lead their rows, to be visible without scrolling. A tap moves no chip.
@@ -50,8 +50,8 @@ export function TagPicker({ values: { moodTags }, errors, isDisabled, onChange }
         <Chip label="Add tag" icon="add" onPress={() => setIsAdding(true)} />
         {tagGroups.custom.map(renderChip)}
       </ChipScroller>
-      <FieldError message={errors.moodTags} />
+      <FieldError message={error} />
       {isAdding && <NewTagSheet onAdd={handleAdd} onClose={() => setIsAdding(false)} />}
     </View>
   );
-}
+});

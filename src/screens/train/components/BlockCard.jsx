@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconButton, MenuSheet, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
@@ -31,8 +31,10 @@ export const BlockCard = memo(function BlockCard({
   const [openSheet, setOpenSheet] = useState(null);
 
   const closeSheet = () => setOpenSheet(null);
-  const updateBlock = (transform) =>
-    updateBlocks((blocks) => updateById(blocks, block.id, transform));
+  const updateBlock = useCallback(
+    (transform) => updateBlocks((blocks) => updateById(blocks, block.id, transform)),
+    [updateBlocks, block.id],
+  );
 
   const menuItems = [
     {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
@@ -9,32 +10,69 @@ import { createRow, fillRows } from '../../../domain/workouts/rows';
 import { SetRow } from './SetRow';
 import { SetTableHeading } from './SetTableHeading';
 
-export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged }) {
-  const { crypto, haptics } = useServices();
+function insertRow(block, row, index) {
+  return { ...block, rows: insertAt(block.rows, row, index) };
+}
+
+/** Takes only primitives and stable references, so that typing renders one row. */
+const SetTableRow = memo(function SetTableRow({
+  exerciseId,
+  exerciseName,
+  index,
+  row,
+  filledWeight,
+  filledReps,
+  updateBlock,
+  onSetLogged,
+  ...rowProps
+}) {
+  const { haptics } = useServices();
   const showSnackbar = useSnackbar();
-  const filledRows = fillRows(block.rows, block.previousSets, exercise);
+  const filledRow = { ...row, weight: filledWeight, reps: filledReps };
 
-  function changeRow(row, changes) {
-    updateBlock((current) => updateRow(current, row.id, changes));
+  function changeRow(changes) {
+    updateBlock((block) => updateRow(block, row.id, changes));
   }
 
-  function insertRow(row, index) {
-    updateBlock((current) => ({ ...current, rows: insertAt(current.rows, row, index) }));
-  }
-
-  function logRow(filledRow) {
-    changeRow(filledRow, { ...filledRow, isLogged: true });
+  function logRow() {
+    changeRow({ ...filledRow, isLogged: true });
     Keyboard.dismiss();
     haptics.playSuccess();
-    onSetLogged?.(block.exerciseId);
+    onSetLogged?.(exerciseId);
   }
 
-  function deleteRow(row, index) {
-    updateBlock((current) => ({ ...current, rows: removeById(current.rows, row.id) }));
+  function deleteRow() {
+    updateBlock((block) => ({ ...block, rows: removeById(block.rows, row.id) }));
     showSnackbar({
       message: `Set ${index + 1} deleted.`,
-      action: { label: 'Undo', onPress: () => insertRow(row, index) },
+      action: {
+        label: 'Undo',
+        onPress: () => updateBlock((block) => insertRow(block, row, index)),
+      },
     });
+  }
+
+  return (
+    <SetRow
+      label={`${exerciseName} set ${index + 1}`}
+      setNumber={index + 1}
+      row={row}
+      filledRow={filledRow}
+      onChange={changeRow}
+      onLog={logRow}
+      onDelete={deleteRow}
+      {...rowProps}
+    />
+  );
+});
+
+export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged }) {
+  const { crypto } = useServices();
+  const filledRows = fillRows(block.rows, block.previousSets, exercise);
+
+  function appendRow() {
+    const row = createRow(crypto.createUuid(), block.unit);
+    updateBlock((current) => insertRow(current, row, current.rows.length));
   }
 
   return (
@@ -42,18 +80,19 @@ export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged
       <SetTableHeading block={block} isReadOnly={isReadOnly} updateBlock={updateBlock} />
       <View style={styles.rows}>
         {block.rows.map((row, index) => (
-          <SetRow
+          <SetTableRow
             key={row.id}
-            label={`${exercise.name} set ${index + 1}`}
-            setNumber={index + 1}
+            exerciseId={block.exerciseId}
+            exerciseName={exercise.name}
+            index={index}
             row={row}
-            filledRow={filledRows[index]}
+            filledWeight={filledRows[index].weight}
+            filledReps={filledRows[index].reps}
             previousSet={block.previousSets[index]}
             blockUnit={block.unit}
             isReadOnly={isReadOnly}
-            onChange={(changes) => changeRow(row, changes)}
-            onLog={() => logRow(filledRows[index])}
-            onDelete={() => deleteRow(row, index)}
+            updateBlock={updateBlock}
+            onSetLogged={onSetLogged}
           />
         ))}
         <Button
@@ -63,7 +102,7 @@ export function SetTable({ block, exercise, isReadOnly, updateBlock, onSetLogged
           variant="secondary"
           isCompact
           isDisabled={isReadOnly}
-          onPress={() => insertRow(createRow(crypto.createUuid(), block.unit), block.rows.length)}
+          onPress={appendRow}
         />
       </View>
     </>
