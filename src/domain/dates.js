@@ -45,7 +45,7 @@ export function addDays(date, dayCount) {
 
 /** Returns `laterDate` minus `earlierDate` in days; negative if they are in reverse order. */
 export function countDaysBetween(earlierDate, laterDate) {
-  return toMoment(laterDate).diff(toMoment(earlierDate), 'days');
+  return toEpochDay(laterDate) - toEpochDay(earlierDate);
 }
 
 export function getEarlierDate(firstDate, secondDate) {

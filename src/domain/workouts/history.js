@@ -25,34 +25,28 @@ export const listWorkouts = memoizeByReference((workouts) =>
   [].concat(...listMonths(workouts).map((month) => sortNewestFirst(workouts[month]))),
 );
 
-/** Returns the exercise ids of one month, most recent first. */
-const collectExerciseIds = memoizeByReference((monthWorkouts) => {
-  const exerciseIds = new Set();
-  for (const { sets } of sortNewestFirst(monthWorkouts)) {
-    sets.forEach((set) => exerciseIds.add(set.exerciseId));
+/** Maps each exercise id of one month to its entries, newest first. */
+const indexMonth = memoizeByReference((monthWorkouts) => {
+  const entriesByExerciseId = new Map();
+  for (const workout of sortNewestFirst(monthWorkouts)) {
+    for (const { exerciseId, sets } of groupSets(workout.sets)) {
+      const entries = entriesByExerciseId.get(exerciseId);
+      if (!entries) {
+        entriesByExerciseId.set(exerciseId, [{ workout, sets }]);
+      } else if (entries.at(-1).workout === workout) {
+        entries.push({ workout, sets: entries.pop().sets.concat(sets) });
+      } else {
+        entries.push({ workout, sets });
+      }
+    }
   }
-  return exerciseIds;
+  return entriesByExerciseId;
 });
-
-const getEntryCache = memoizeByReference(() => new Map());
-
-/** Returns the exercise's entries in one month, newest first, or undefined if it has none. */
-function findMonthEntries(monthWorkouts, exerciseId) {
-  const entriesByExerciseId = getEntryCache(monthWorkouts);
-  if (!entriesByExerciseId.has(exerciseId) && collectExerciseIds(monthWorkouts).has(exerciseId)) {
-    const isExerciseSet = (set) => set.exerciseId === exerciseId;
-    const entries = sortNewestFirst(monthWorkouts)
-      .map((workout) => ({ workout, sets: workout.sets.filter(isExerciseSet) }))
-      .filter(({ sets }) => sets.length > 0);
-    entriesByExerciseId.set(exerciseId, entries);
-  }
-  return entriesByExerciseId.get(exerciseId);
-}
 
 /** Returns one array of entries for each month in which the exercise occurs, newest first. */
 export function listEntriesByMonth(workouts, exerciseId) {
   return listMonths(workouts)
-    .map((month) => findMonthEntries(workouts[month], exerciseId))
+    .map((month) => indexMonth(workouts[month]).get(exerciseId))
     .filter(Boolean);
 }
 
@@ -64,7 +58,7 @@ export function* iterateEarlierEntries({ workouts, workout, exerciseId }) {
   const isEarlier = (entry) => isWorkoutBefore(entry.workout, workout);
   const lastMonth = getMonth(workout.date);
   for (const month of listMonths(workouts)) {
-    const entries = month <= lastMonth && findMonthEntries(workouts[month], exerciseId);
+    const entries = month <= lastMonth && indexMonth(workouts[month]).get(exerciseId);
     if (entries && isEarlier(entries.at(-1))) {
       yield isEarlier(entries[0]) ? entries : entries.filter(isEarlier);
     }
@@ -74,7 +68,7 @@ export function* iterateEarlierEntries({ workouts, workout, exerciseId }) {
 /** Returns the exercise ids of the latest `monthCount` months with workouts, most recent first. */
 export function listLoggedExerciseIds(workouts, monthCount = Infinity) {
   const months = listMonths(workouts).slice(0, monthCount);
-  return [...new Set(months.flatMap((month) => [...collectExerciseIds(workouts[month])]))];
+  return [...new Set(months.flatMap((month) => [...indexMonth(workouts[month]).keys()]))];
 }
 
 /**

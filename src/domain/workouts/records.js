@@ -43,8 +43,12 @@ function computeBestResult(entries, metric) {
   let best = null;
   entries.forEach(({ workout, sets }) => {
     sets.forEach((set) => {
-      const result = { workout, set, score: sign * measure(set, 'kg') };
-      best = best ? selectBetterResult(best, result) : result;
+      const score = sign * measure(set, 'kg');
+      if (!best || score > best.score) {
+        best = { workout, set, score };
+      } else if (score === best.score) {
+        best = selectBetterResult(best, { workout, set, score });
+      }
     });
   });
   return best;
@@ -87,6 +91,15 @@ export function listExerciseRecords(exercise, entriesByMonth) {
     metric,
     ...findRecordResult(entriesByMonth, metric),
   }));
+}
+
+/** Returns the one record that a list shows: a lifted result, not an estimate. Null without sets. */
+export function findHeadlineRecord(exercise, entriesByMonth) {
+  if (entriesByMonth.length === 0) {
+    return null;
+  }
+  const metric = listMetrics(exercise, entriesByMonth).find((name) => name !== 'oneRepMax');
+  return { metric, ...findRecordResult(entriesByMonth, metric) };
 }
 
 /** Stops at the first month with a result as good, so only a new record reads the whole history. */

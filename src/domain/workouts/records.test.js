@@ -8,7 +8,7 @@ import {
   SQUAT,
 } from '../../../test/workoutBuilders';
 import { listEntriesByMonth } from './history';
-import { listExerciseRecords, listNewRecords, measureSet } from './records';
+import { findHeadlineRecord, listExerciseRecords, listNewRecords, measureSet } from './records';
 
 function listRecordMetrics(workout, ...otherWorkouts) {
   const workouts = buildWorkoutCollection(workout, ...otherWorkouts);
@@ -53,6 +53,14 @@ describe('listNewRecords', () => {
     expect(listRecordMetrics(buildWorkout('2027-01-05'))).toEqual([]);
   });
 
+  it('compares with a better set before a weaker month', () => {
+    const workout = buildWorkout('2027-01-05', [buildSet(SQUAT, 60, 10)]);
+    const weakerWorkout = buildWorkout('2026-12-01', [buildSet(SQUAT, 50, 10)]);
+    const betterWorkout = buildWorkout('2025-03-01', [buildSet(SQUAT, 70, 10)]);
+
+    expect(listRecordMetrics(workout, weakerWorkout, betterWorkout)).toEqual([]);
+  });
+
   it('ignores later workouts of the same month', () => {
     const workout = buildWorkout('2027-01-05', [buildSet(SQUAT, 50, 11)]);
     const laterWorkout = buildWorkout('2027-01-07', [buildSet(SQUAT, 70, 10)]);
@@ -79,5 +87,18 @@ describe('listExerciseRecords', () => {
     const sets = [buildSet(SQUAT, 70, 3), buildSet(PUSH_UP, 0, 10), buildSet(SQUAT, 50, 10)];
 
     expect(findHeaviestRecord(buildWorkout('2027-01-05', sets)).set.weight).toBe(70);
+  });
+});
+
+describe('findHeadlineRecord', () => {
+  it('selects the heaviest set over a higher estimate', () => {
+    const sets = [buildSet(SQUAT, 50, 12), buildSet(SQUAT, 55, 1)];
+    const workouts = buildWorkoutCollection(buildWorkout('2027-01-05', sets));
+
+    expect(findHeadlineRecord(SQUAT, listEntriesByMonth(workouts, SQUAT.id)).set.weight).toBe(55);
+  });
+
+  it('returns null for an exercise without sets', () => {
+    expect(findHeadlineRecord(SQUAT, [])).toBeNull();
   });
 });

@@ -1,19 +1,19 @@
 import { toInstant, toLocalTime } from '../dates';
-import { memoizeByReference } from '../memoizeByReference';
 
 const MINUTE_MS = 60_000;
 
 /** Splits `sets` into `{ exerciseId, sets }` groups of consecutive sets of one exercise. */
-export const groupSets = memoizeByReference((sets) => {
+export function groupSets(sets) {
   const groups = [];
-  for (const set of sets) {
-    if (groups.at(-1)?.exerciseId !== set.exerciseId) {
-      groups.push({ exerciseId: set.exerciseId, sets: [] });
+  let startIndex = 0;
+  sets.forEach(({ exerciseId }, index) => {
+    if (sets[index + 1]?.exerciseId !== exerciseId) {
+      groups.push({ exerciseId, sets: sets.slice(startIndex, index + 1) });
+      startIndex = index + 1;
     }
-    groups.at(-1).sets.push(set);
-  }
+  });
   return groups;
-});
+}
 
 /** Returns 0 only if the duration is unknown, as in some imported workouts. */
 export function getDurationMinutes({ startedAt, endedAt }) {

@@ -6,14 +6,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { describeExercise, listExercises } from '../../domain/workouts/exercises';
 import { listEntriesByMonth, listLoggedExerciseIds } from '../../domain/workouts/history';
-import { listExerciseRecords } from '../../domain/workouts/records';
+import { findHeadlineRecord } from '../../domain/workouts/records';
 import { ExerciseSearchList } from './components/ExerciseSearchList';
 import { describeRecord } from './metricText';
 
 function ExerciseRecordRow({ exercise, workouts }) {
   const navigation = useNavigation();
-  const records = listExerciseRecords(exercise, listEntriesByMonth(workouts, exercise.id));
-  const record = records.find(({ metric }) => metric !== 'oneRepMax');
+  const record = findHeadlineRecord(exercise, listEntriesByMonth(workouts, exercise.id));
   return (
     <ListRow
       title={exercise.name}
