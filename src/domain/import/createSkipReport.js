@@ -36,7 +36,7 @@ const WORDING_BY_KIND = {
   invalidRecord: [RECORDS, 'skipped: damaged or incomplete'],
   corruptValue: [PARTS, 'of the file damaged: only the intact records are read'],
   invalidProfile: [PROFILES, 'skipped: the settings can’t be read'],
-  monthFull: [RECORDS, 'skipped: more than Phasewell can keep for one month'],
+  quotaExceeded: [RECORDS, 'skipped: more than Phasewell can keep'],
   malformedRow: [ROWS, 'skipped: too many or too few columns'],
   invalidDate: [ENTRIES, 'skipped: the date can’t be read'],
   invalidFlow: [DAYS, 'skipped: the flow can’t be read'],

@@ -13,7 +13,6 @@ function groupRows(rows, { parseDateCell, today, report }) {
       report.addItem(start ? 'futureDate' : 'invalidDate', { line: row.line, value: row.start });
       continue;
     }
-    // Stored ids are derived from this key: changing it makes a repeated import add duplicates.
     const key = `${start.date} ${start.secondOfDay} ${row.title}`;
     if (!groupsByKey.has(key)) {
       groupsByKey.set(key, { key, start, rows: [] });
@@ -23,6 +22,23 @@ function groupRows(rows, { parseDateCell, today, report }) {
   return [...groupsByKey.values()].sort(
     (first, second) => first.start.timestamp - second.start.timestamp,
   );
+}
+
+/**
+ * Returns `getSourceKey(group)`. The key is the start minute, which survives a change of title and
+ * a move from Strong to Hevy, unless that is unknown or shared with another of `groups`.
+ * Stored ids are derived from it, so changing it makes a repeated import add duplicates.
+ */
+function createSourceKeyLookup(groups) {
+  const getMinuteKey = ({ start }) => `${start.date} ${Math.floor(start.secondOfDay / 60)}`;
+  const groupCounts = new Map();
+  for (const minuteKey of groups.map(getMinuteKey)) {
+    groupCounts.set(minuteKey, (groupCounts.get(minuteKey) ?? 0) + 1);
+  }
+  return (group) => {
+    const minuteKey = getMinuteKey(group);
+    return group.start.hasTime && groupCounts.get(minuteKey) === 1 ? minuteKey : group.key;
+  };
 }
 
 /** Returns `getDefaultUnit(weight)` for a set whose row has no unit cell. */
@@ -83,7 +99,7 @@ function buildWorkout(group, context) {
   }
   const startedAt = new Date(start.timestamp).toISOString();
   return {
-    sourceKey: group.key,
+    sourceKey: context.getSourceKey(group),
     name: getActiveWorkoutName({ name: textLimiter.limitName(title, line), startedAt }),
     date: start.date,
     startedAt,
@@ -104,18 +120,18 @@ function buildWorkout(group, context) {
  *   timestamp that `row.end` stands for, or NaN.
  */
 export function groupWorkouts({ rows, headerUnit, parseEnd }, { today, weightUnit, report }) {
+  const parseDateCell = createDateCellParser(rows.map((row) => row.start));
+  const groups = groupRows(rows, { parseDateCell, today, report });
   const context = {
-    today,
     report,
     parseEnd,
     tomorrowTimestamp: toInstant(addDays(today, 1)).getTime(),
-    parseDateCell: createDateCellParser(rows.map((row) => row.start)),
+    parseDateCell,
+    getSourceKey: createSourceKeyLookup(groups),
     getDefaultUnit: createDefaultUnitLookup(rows, headerUnit, weightUnit),
     textLimiter: createTextLimiter(report),
   };
-  const workouts = groupRows(rows, context)
-    .map((group) => buildWorkout(group, context))
-    .filter(Boolean);
+  const workouts = groups.map((group) => buildWorkout(group, context)).filter(Boolean);
   const needsWeightUnit = workouts.some(({ sets }) => sets.some(({ unit }) => unit === null));
   return { workouts, needsWeightUnit };
 }

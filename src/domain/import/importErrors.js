@@ -13,7 +13,7 @@ const MESSAGE_FORMATTERS = {
   emptyFile: () => `This file is empty. ${EXPORT_AGAIN}`,
   headerOnly: ({ source }) => `This ${source} file has headings but no entries. ${EXPORT_AGAIN}`,
   unknownFormat: () =>
-    `This doesn’t look like an export from Phasewell, Clue, Flo, drip, Strong or Hevy. ${USE_ORIGINAL}`,
+    'This doesn’t look like an export from Phasewell, Clue, Flo, drip, Strong or Hevy. If it is, set that app to English and export it again.',
   missingColumn: ({ source, columnName }) =>
     `This ${source} file has no “${columnName}” column. ${USE_ORIGINAL}`,
   zipFile: () =>

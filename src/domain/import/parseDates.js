@@ -1,13 +1,13 @@
 import { createImportError } from './importErrors';
 import { getMonthNumber } from './monthNames';
 
-const MIN_YEAR = 1970;
+export const MIN_YEAR = 1970;
 const MONTHS_PER_YEAR = 12;
 
 const TIME_PATTERN = /(?:T|,?\s)(\d\d?):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s?([ap]m)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})$/;
-const DAY_MONTH_NAME_PATTERN = /^(\d\d?)\.?[\s-]([^\d\s.-]+)\.?[\s-](\d{4})$/;
+const DAY_MONTH_NAME_PATTERN = /^(\d\d?)\.?[\s-](?:de )?([^\d\s.-]+)\.?[\s-](?:de )?(\d{4})$/;
 const MONTH_NAME_DAY_PATTERN = /^([^\d\s.]+)\.?\s(\d\d?),?\s(\d{4})$/;
 const TWO_DIGIT_YEAR_PATTERN = /^\d\d?[-/.](\d\d?|[a-z]{3})[-/.]\d\d$/i;
 const SERIAL_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;

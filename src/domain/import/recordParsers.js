@@ -10,14 +10,18 @@ import {
   customExerciseSchema,
   routineSchema,
   setValuesSchema,
-  timestampSchema,
   workoutSchema,
 } from '../workouts/schemas';
 
 // A photo's id becomes part of a file path and of a URL.
 const ID_PATTERN = /^[\w-]{1,64}$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT/;
 
 const idSchema = string().required().matches(ID_PATTERN);
+// Timestamps are compared as strings, so each one is converted to UTC with milliseconds.
+const timestampSchema = string()
+  .transform((text) => (TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null))
+  .required();
 const stampedFields = { id: idSchema, updatedAt: timestampSchema };
 
 // `planPeriods` validates the dates, which depend on the stored periods.
@@ -34,6 +38,10 @@ function createParser(schema) {
 
 function isValidId(value) {
   return typeof value === 'string' && ID_PATTERN.test(value);
+}
+
+function hasDistinctIds(records) {
+  return new Set(records.map(({ id }) => id)).size === records.length;
 }
 
 /** Validates each distinct set of values once: yup is slow without a JIT, and sets repeat. */
@@ -54,7 +62,12 @@ function createSetParser() {
 function createWorkoutParser() {
   const parseSet = createSetParser();
   const parseFields = createParser(
-    workoutSchema.shape({ ...stampedFields, sets: array().min(1).required() }),
+    workoutSchema.shape({
+      ...stampedFields,
+      startedAt: timestampSchema,
+      endedAt: timestampSchema.concat(workoutSchema.fields.endedAt),
+      sets: array().min(1).required().test(hasDistinctIds),
+    }),
   );
   return (value) => ({ note: null, ...parseFields(value), sets: value.sets.map(parseSet) });
 }

@@ -14,9 +14,10 @@ import { createWorkoutActions } from './workoutActions';
 
 /** `context` is `{ store, services, storage }`. An action throws a RuleError to refuse a change. */
 export function createActions(context) {
+  const storageActions = createStorageActions(context);
   const photoActions = createPhotoActions(context);
   return {
-    ...createStorageActions(context),
+    ...storageActions,
     ...createProfileActions(context),
     ...createReminderActions(context),
     ...createAppLockActions(context),
@@ -26,7 +27,7 @@ export function createActions(context) {
     ...createMealActions(context),
     ...createJournalActions(context),
     ...photoActions,
-    ...createExportActions(context),
+    ...createExportActions(context, storageActions),
     ...createImportActions(context),
     ...createDeletionActions(context, photoActions),
   };

@@ -66,6 +66,14 @@ describe('shareExport', () => {
     expect(meals).toMatchObject([{ name: 'Chicken wrap', calories: 370 }]);
   });
 
+  it('opens the recovery screen for a record that cannot be exported', async () => {
+    const rawValues = { 'phasewell:workouts:2020-01': '[{"id":"a"}]' };
+    const { store, actions } = await createTestStore({ rawValues });
+    await expect(actions.shareExport()).rejects.toThrow();
+
+    expect(store.getState().hydrationFailure.corruptKeys).toEqual(['phasewell:workouts:2020-01']);
+  });
+
   it('reports a file that cannot be written', async () => {
     const { actions, services } = await createTestStore();
     jest.spyOn(services.exportFiles, 'shareJson').mockRejectedValue(new Error('ENOSPC'));

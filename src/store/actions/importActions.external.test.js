@@ -109,6 +109,32 @@ describe('importing workouts', () => {
     expect(listWorkouts(appStore)).toHaveLength(2);
   });
 
+  it.each([
+    ['was renamed in the other app', { 'Workout Name': 'Lower body' }],
+    ['starts in the same minute', { Date: '2026-03-02 18:00:42' }],
+  ])('recognizes a stored workout that %s', async (_description, cells) => {
+    const appStore = await createProStore();
+    await importText(appStore, buildStrongCsv({}));
+    await importText(appStore, buildStrongCsv(cells));
+
+    expect(listWorkouts(appStore)).toHaveLength(1);
+  });
+
+  it('adds two workouts of one file that differ only in their titles', async () => {
+    const appStore = await createProStore();
+    await importText(appStore, buildStrongCsv({}, { 'Workout Name': 'Arms' }));
+
+    expect(listWorkouts(appStore)).toHaveLength(2);
+  });
+
+  it('tells workouts without a start time apart by their titles', async () => {
+    const appStore = await createProStore();
+    await importText(appStore, buildStrongCsv({ Date: '2026-03-02' }));
+    await importText(appStore, buildStrongCsv({ Date: '2026-03-02', 'Workout Name': 'Arms' }));
+
+    expect(listWorkouts(appStore)).toHaveLength(2);
+  });
+
   it('adds nothing in another time zone, even one that skips the start time', async () => {
     const text = buildStrongCsv({ Date: '2026-03-08 02:30:00' });
     setTimeZone('Asia/Tokyo');

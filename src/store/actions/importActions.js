@@ -99,6 +99,7 @@ export function createImportActions(context) {
     const latestDate = isOwnExport ? addDays(today, MAX_TRAVEL_DAY_COUNT) : today;
     const report = createSkipReport(parsedFile.skipped);
     const validFields = await validateRecords(candidates, {
+      state: store.getState(),
       latestDate,
       report,
       onProgress: (fraction) => reportProgress({ stage: 'checking', fraction }),
@@ -118,9 +119,10 @@ export function createImportActions(context) {
       assertProAccess(context);
     }
     store.setState((state) => applyPlan(state, plan));
-    if (
-      !(await flushWithProgress(storage, (fraction) => onProgress({ stage: 'saving', fraction })))
-    ) {
+    const isStored = await flushWithProgress(storage, (fraction) =>
+      onProgress({ stage: 'saving', fraction }),
+    );
+    if (!isStored) {
       const message =
         'Your import isn’t saved yet. Free up some space on your phone, then try again.';
       throw new RuleError('writeFailed', message);

@@ -27,6 +27,8 @@ import {
 import { listRecords } from '../../domain/monthlyRecords';
 import { selectAccessLevel } from '../access';
 
+const WORKOUT = buildWorkout('2027-01-02');
+
 let fullExportText;
 
 beforeAll(async () => {
@@ -167,6 +169,9 @@ describe('importing a Phasewell export', () => {
     ['invalidRecord', { workouts: [buildWorkout('2027-01-02', [buildSet(SQUAT, 50, 0)])] }],
     ['invalidRecord', { journalEntries: [buildEntry('2027-02-30')] }],
     ['invalidRecord', { photos: [buildPhoto(2, { id: '../photo' })] }],
+    ['invalidRecord', { workouts: [buildWorkout('2027-01-02', undefined, { startedAt: '1' })] }],
+    ['invalidRecord', { workouts: [{ ...WORKOUT, sets: [WORKOUT.sets[0], WORKOUT.sets[0]] }] }],
+    ['invalidDate', { cycles: [buildCycle('0026-12-01', '0026-12-05')] }],
     ['futureDate', { journalEntries: [buildEntry('2027-01-12')] }],
     ['overlappingPeriod', { cycles: [buildCycle('2027-01-01')] }],
     ['dateHasEntry', { journalEntries: [buildEntry('2027-01-08', { id: 'other' })] }],
@@ -177,6 +182,15 @@ describe('importing a Phasewell export', () => {
 
     expect(skipCounts).toEqual({ [kind]: 1 });
     expect(Object.values(plan.additions).flat()).toMatchObject([{ time: '13:00' }]);
+  });
+
+  it('converts a timestamp with an offset to UTC', async () => {
+    const text = buildExportText({
+      workouts: [{ ...WORKOUT, startedAt: '2027-01-02T19:00+09:00' }],
+    });
+    const { workouts } = await importInto(undefined, text);
+
+    expect(workouts['2027-01'][0].startedAt).toBe('2027-01-02T10:00:00.000Z');
   });
 
   it('closes an open period of an old export when later ones are stored', async () => {
@@ -199,15 +213,21 @@ describe('importing a Phasewell export', () => {
     expect(workouts['2026-11'][0].sets[0].exerciseId).toBe('custom-1');
   });
 
-  it('keeps a month small enough for Android to read', async () => {
-    const workouts = Array.from({ length: 1000 }, (_, index) =>
-      buildWorkout('2026-11-02', undefined, { id: `workout-${index}`, note: 'n'.repeat(2000) }),
-    );
-    const { services, skipCounts } = await importInto(undefined, buildExportText({ workouts }));
+  it.each([
+    ['workouts', (id) => ({ ...WORKOUT, id, note: 'n'.repeat(2000) })],
+    ['exercises', (id) => ({ ...CUSTOM_EXERCISE, id, name: id, howTo: 'n'.repeat(2000) })],
+  ])(
+    'keeps the %s of two files small enough for Android to read',
+    async (listName, buildRecord) => {
+      const records = Array.from({ length: 1200 }, (_, index) => buildRecord(`record-${index}`));
+      const appStore = await createTestStore();
+      await importText(appStore, buildExportText({ [listName]: records.slice(0, 600) }));
+      const plan = await importText(appStore, buildExportText({ [listName]: records.slice(600) }));
 
-    expect(Object.keys(skipCounts)).toEqual(['monthFull']);
-    expect((await launchStore(services)).store.getState().isHydrated).toBe(true);
-  });
+      expect(Object.keys(getSkipCounts(plan))).toEqual(['quotaExceeded']);
+      expect((await relaunchStore(appStore)).store.getState().isHydrated).toBe(true);
+    },
+  );
 
   it('fails on a full disk, and completes when repeated', async () => {
     const appStore = await createTestStore();

@@ -4,7 +4,7 @@ describe('Hevy', () => {
   it('reads a workout with its sets in file order', () => {
     setTimeZone('UTC');
     expect(parseFixture('hevy-kg.csv').workouts[1]).toEqual({
-      sourceKey: '2026-03-15 85200 Upper',
+      sourceKey: '2026-03-15 1420',
       name: 'Upper',
       date: '2026-03-15',
       startedAt: '2026-03-15T23:40:00.000Z',

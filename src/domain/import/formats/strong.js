@@ -8,6 +8,7 @@ const UNITS_BY_WEIGHT_COLUMN = {
   Weight: null,
   Gewicht: null,
   Poids: null,
+  Peso: null,
 };
 const SECONDS_PATTERN = /^(\d+(?:[.,]\d{3})*)(?:[.,]00?)?$/;
 const DURATION_PATTERN = /^(?:(\d+)h)?(?:(\d+)m(?:in)?)?(?:(\d+)s)?$/i;
@@ -48,18 +49,18 @@ function listWorkoutRows(rows, report) {
 export const strongFormat = {
   source: 'Strong',
   requiredColumns: {
-    start: ['Date', 'Datum'],
-    title: ['Workout Name', "Nom de l'entraînement"],
-    exerciseName: ['Exercise Name', 'Name der Übung', "Nom de l'exercice"],
-    setOrder: ['Set Order', 'Reihenfolge festlegen', 'Ordre de la série'],
+    start: ['Date', 'Datum', 'Data'],
+    title: ['Workout Name', "Nom de l'entraînement", 'Nome do treino'],
+    exerciseName: ['Exercise Name', 'Name der Übung', "Nom de l'exercice", 'Nome do exercício'],
+    setOrder: ['Set Order', 'Reihenfolge festlegen', 'Ordre de la série', 'Ordem da série'],
     weight: Object.keys(UNITS_BY_WEIGHT_COLUMN),
     reps: ['Reps', 'Wiederh.'],
   },
   optionalColumns: {
-    end: ['Duration (sec)', 'Duration', 'Workout Duration', 'Dauer', 'Durée'],
+    end: ['Duration (sec)', 'Duration', 'Workout Duration', 'Dauer', 'Durée', 'Duração'],
     unit: ['Weight Unit'],
-    exerciseNote: ['Notes', 'Notizen'],
-    workoutNote: ['Workout Notes', 'Workout-Notizen', "Notes d'entraînement"],
+    exerciseNote: ['Notes', 'Notizen', 'Notas'],
+    workoutNote: ['Workout Notes', 'Workout-Notizen', "Notes d'entraînement", 'Notas do treino'],
   },
   parse({ rows, columns }, context) {
     const headerUnit = UNITS_BY_WEIGHT_COLUMN[columns.weight.name];

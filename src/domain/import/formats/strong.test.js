@@ -23,6 +23,7 @@ describe('Strong', () => {
     ['strong-no-duration.csv', 'Legs', '18:05', null],
     ['strong-german.csv', 'Rücken', '20:23', 'Müde\nÜberzüge: Langsam'],
     ['strong-french.csv', 'Épaules', '18:40', 'En forme\nÉlévation latérale: Assise'],
+    ['strong-portuguese.csv', 'Pernas', '18:45', 'Com sono\nAgachamento: Devagar'],
   ])('reads the workout of %s', (fileName, name, endTime, note) => {
     setTimeZone('UTC');
     expect(parseFixture(fileName).workouts).toMatchObject([
@@ -46,6 +47,7 @@ describe('Strong', () => {
     ['strong-no-duration.csv', 'kg', ['8 × 115 lb']],
     ['strong-german.csv', 'kg', ['8 × 12.5 kg']],
     ['strong-french.csv', 'kg', ['12 × 4.5 kg']],
+    ['strong-portuguese.csv', 'kg', ['10 × 30 kg']],
   ])('reads the sets of %s with weightUnit %s', (fileName, weightUnit, expected) => {
     expect(formatSets(parseFixture(fileName, { weightUnit }))).toEqual(expected);
   });
