@@ -18,6 +18,7 @@ test('an export restores every record after Delete all data', async ({ app, page
   await app.pressButton('Back');
   await app.pressButton('Delete all data');
   await app.pressButton('Delete everything');
+  await app.pressButton('Delete now');
 
   await app.pressButton('Import my data');
   await chooseFile({ app, page }, filePath);

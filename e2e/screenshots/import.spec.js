@@ -2,6 +2,21 @@ import { test } from '../appFixture';
 import { openBackupScreen, readRecoveryCode, turnOnBackup } from '../gallerySteps';
 import { chooseFile, downloadExport, getFixturePath, openAccountRow } from '../importSteps';
 
+/** Holds the next call of a service's method, and resolves to a function that releases it. */
+async function deferNextCall(page, serviceName, methodName) {
+  const handle = await page.evaluateHandle(
+    (names) => {
+      const service = globalThis.devController.services[names.serviceName];
+      const method = service[names.methodName];
+      const { promise, resolve } = Promise.withResolvers();
+      service[names.methodName] = (...args) => promise.then(() => method(...args));
+      return resolve;
+    },
+    { serviceName, methodName },
+  );
+  return () => handle.evaluate((resolve) => resolve());
+}
+
 test('export, delete and import', async ({ app, page }, testInfo) => {
   await app.loadScenario('pro');
   await openAccountRow(app, 'Export data');
@@ -13,6 +28,8 @@ test('export, delete and import', async ({ app, page }, testInfo) => {
   await app.pressButton('Delete all data');
   await app.captureScreen('delete-all-data', 'Delete all your data?');
   await app.pressButton('Delete everything');
+  await app.captureScreen('delete-all-data-export', 'Keep a copy first?');
+  await app.pressButton('Delete now');
   await app.captureScreen('delete-all-data-done', 'All your data has been deleted');
   await app.pressButton('Import my data');
   await app.captureScreen('import', 'Bring your history');
@@ -41,7 +58,7 @@ test('import from another app', async ({ app, page }) => {
   await app.pressButton('Import');
   await app.captureScreen('import-unit', 'Choose kg or lb');
   await app.pressControl('radio', 'lb');
-  await page.clock.pauseAt(Date.now() + 1000);
+  await deferNextCall(page, 'crypto', 'computeSha256');
   await app.pressButton('Import');
   await app.captureScreen('import-progress', 'Reading the file');
 });
@@ -54,10 +71,10 @@ test('deletion while the server does not answer', async ({ app, page }) => {
   await readRecoveryCode(app);
   await app.pressButton('Back');
   await app.pressButton('Delete all data');
-  await page.clock.pauseAt(Date.now() + 1000);
   await app.pressButton('Delete everything');
-  await page.clock.runFor(500);
+  const releaseCall = await deferNextCall(page, 'exportFiles', 'deleteFiles');
+  await app.pressButton('Delete now');
   await app.captureScreen('delete-all-data-running', 'Deleting your data');
-  await page.clock.resume();
+  await releaseCall();
   await app.captureScreen('delete-all-data-pending', 'Your photo backup isn’t deleted yet');
 });

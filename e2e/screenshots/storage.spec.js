@@ -15,6 +15,15 @@ test('read failure', async ({ app }) => {
   await app.captureScreen('storage-unreadable', 'We couldn’t open your records');
 });
 
+test('crash', async ({ app, page }) => {
+  await app.loadScenario('free');
+  await page.evaluate(() => {
+    globalThis.devController.services.notifications.subscribeToTaps = null;
+    return globalThis.devController.relaunchApp();
+  });
+  await app.captureScreen('storage-crash', 'Something went wrong');
+});
+
 test('write failure', async ({ app }) => {
   await app.loadScenario('onPeriod', { modes: { keyValueStorage: 'diskFull' } });
   await app.pressButton('End period today');

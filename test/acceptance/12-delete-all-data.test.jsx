@@ -9,11 +9,16 @@ async function openDialog() {
   await pressButton('Delete all data');
 }
 
+async function deleteAllData() {
+  await openDialog();
+  await pressButton('Delete everything');
+  await pressButton('Delete now');
+}
+
 describe('acceptance check 12: Delete all data', () => {
   it('returns to onboarding and leaves the gallery empty', async () => {
     await renderApp({ state: buildFullState() });
-    await openDialog();
-    await pressButton('Delete everything');
+    await deleteAllData();
     expect(await screen.findByText('All your data has been deleted.')).toBeOnTheScreen();
 
     await pressControl('checkbox', 'I understand and accept');
@@ -57,12 +62,21 @@ describe('acceptance check 12: Delete all data', () => {
     expect(await readStoredValues(services)).toEqual(expectedValues);
   });
 
+  it('opens Export, with her records intact, if she chooses to export first', async () => {
+    await renderApp({ state: buildFullState() });
+    await openDialog();
+    await pressButton('Delete everything');
+    await pressButton('Export first');
+
+    expect(screen.getByText('In the file')).toBeOnTheScreen();
+    expect(screen.getByText('1 meal')).toBeOnTheScreen();
+  });
+
   it('says that the remote wipe is pending', async () => {
     const state = buildFullState({ profile: { ...PROFILE, photoBackup: true }, photos: {} });
     const services = await renderApp({ state });
     services.backupApi.setFailure('offline');
-    await openDialog();
-    await pressButton('Delete everything');
+    await deleteAllData();
     await advanceTime(3000);
 
     expect(screen.getByText('Your photo backup isn’t deleted yet')).toBeOnTheScreen();
@@ -74,8 +88,7 @@ describe('acceptance check 12: Delete all data', () => {
     await pressButton(/Chicken wrap/);
     await pressButton('Delete meal');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-    await openDialog();
-    await pressButton('Delete everything');
+    await deleteAllData();
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ColumnRow } from '../../components/meals/ColumnRow';
 import {
   AppText,
   Button,
@@ -20,7 +21,10 @@ import {
   PERIOD_LENGTH_RANGE,
   profileSettingsSchema,
 } from '../../domain/profile';
+import { useActionRunner } from '../../hooks/useActionRunner';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+const MIN_TITLE_WIDTH = 80;
 
 const LENGTH_FIELDS = [
   { name: 'avgCycleLength', title: 'Cycle length', label: 'cycle length', ...CYCLE_LENGTH_RANGE },
@@ -71,17 +75,21 @@ export function ProfileScreen() {
   const profile = useAppStore((state) => state.profile);
   const { saveProfileSettings } = useActions();
   const { haptics } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const runAction = useActionRunner();
   const form = useForm({
     defaultValues: toFormValues(profile),
     resolver: yupResolver(profileSettingsSchema),
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  const handleSave = form.handleSubmit((settings) => {
+  function saveSettings(settings) {
     saveProfileSettings(settings);
     haptics.playSuccess();
     leaveScreen();
-  });
+  }
+
+  const handleSave = form.handleSubmit((settings) => runAction(() => saveSettings(settings)));
 
   return (
     <Screen
@@ -105,7 +113,7 @@ export function ProfileScreen() {
           unit="kcal"
           isInteger
         />
-        <Row gap="md" style={styles.gramFields}>
+        <ColumnRow minColumnWidth={72}>
           {GRAM_FIELDS.map((field) => (
             <FormField
               key={field.name}
@@ -113,19 +121,21 @@ export function ProfileScreen() {
               component={NumberField}
               unit="g"
               isInteger
-              style={styles.fill}
               {...field}
             />
           ))}
-        </Row>
+        </ColumnRow>
       </SettingsCard>
       <SettingsCard
         title="Your typical cycle"
         hint="Cycle length is used until you’ve logged a full cycle. Period length is used while a period has no end."
       >
         {LENGTH_FIELDS.map(({ title, ...field }) => (
-          <Row key={field.name}>
-            <AppText variant="row" style={styles.fill}>
+          <Row key={field.name} isSpread>
+            <AppText
+              variant="row"
+              style={[styles.lengthTitle, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
+            >
               {title}
             </AppText>
             <FormField form={form} component={Stepper} unit="days" {...field} />
@@ -149,6 +159,5 @@ export function ProfileScreen() {
 }
 
 const styles = StyleSheet.create({
-  gramFields: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
+  lengthTitle: { flex: 1 },
 });

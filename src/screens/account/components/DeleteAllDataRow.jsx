@@ -35,7 +35,7 @@ export function DeleteAllDataRow() {
   const navigation = useNavigation();
   const counts = useRecordCounts();
   const { deleteAllData } = useActions();
-  const { requestConfirmation } = useDialogs();
+  const { requestChoice, requestConfirmation } = useDialogs();
   const showSnackbar = useSnackbar();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -55,6 +55,24 @@ export function DeleteAllDataRow() {
     setIsDeleting(false);
   }
 
+  // As a second step, this also stops a double tap on the row from deleting everything.
+  async function offerExport() {
+    const choice = await requestChoice({
+      icon: 'share',
+      title: 'Keep a copy first?',
+      message: 'Without an export, no one can bring your records back.',
+      choices: [
+        { label: 'Export first', value: 'export', variant: 'secondary' },
+        { label: 'Delete now', value: 'delete', variant: 'danger' },
+      ],
+    });
+    if (choice === 'export') {
+      navigation.navigate('Export');
+    } else if (choice === 'delete') {
+      await deleteData();
+    }
+  }
+
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete all your data?',
@@ -69,7 +87,7 @@ export function DeleteAllDataRow() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteData();
+      await offerExport();
     }
   }
 
