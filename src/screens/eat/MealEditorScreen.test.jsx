@@ -169,6 +169,18 @@ describe('Food search', () => {
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('12.4');
   });
 
+  it('counts a food once on a double tap', async () => {
+    await openNewMeal();
+    await fillField('Search foods', 'egg');
+    await pressButton(/^Egg:/);
+    const addButton = screen.getByRole('button', { name: 'Add to meal' });
+    fireEvent.press(addButton);
+    fireEvent.press(addButton);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Protein')).toHaveDisplayValue('6.2');
+  });
+
   it('keeps a typed name', async () => {
     await openNewMeal();
     await fillField('Name', 'Desk snack');

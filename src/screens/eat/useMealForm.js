@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../context/ServicesContext';
 import { getEarlierDate, toLocalTime } from '../../domain/dates';
@@ -53,6 +53,8 @@ export function useMealForm(params) {
   const [defaultValues] = useState(() => buildDefaultValues({ ...params, today, services }));
   const form = useForm({ defaultValues, resolver: yupResolver(mealSchema), mode: 'onChange' });
   const [servings, setServings] = useState([]);
+  // The servings that the grams include. `servings` is stale during the second tap of a double tap.
+  const appliedServingsRef = useRef(servings);
   const [isTypeChosen, setIsTypeChosen] = useState(Boolean(params.meal ?? params.template));
   const [isTimeChosen, setIsTimeChosen] = useState(Boolean(params.meal));
 
@@ -76,17 +78,18 @@ export function useMealForm(params) {
   function applyTemplate(template) {
     setFields(toTemplateValues(template));
     changeType(template.type);
-    setServings([]);
   }
 
   function changeServings(nextServings) {
+    const previousServings = appliedServingsRef.current;
     const values = form.getValues();
     const typedMacros = buildMacros((field) => parseDecimal(values[field]) || 0);
-    const macros = applyServingChange(typedMacros, servings, nextServings);
+    const macros = applyServingChange(typedMacros, previousServings, nextServings);
     setFields(buildMacros((field) => String(macros[field])));
-    if (values.name.trim() === '' || values.name === suggestMealName(servings)) {
+    if (values.name.trim() === '' || values.name === suggestMealName(previousServings)) {
       setFields({ name: suggestMealName(nextServings) });
     }
+    appliedServingsRef.current = nextServings;
     setServings(nextServings);
   }
 
