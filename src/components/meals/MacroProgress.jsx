@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { useAppStore } from '../../context/StoreContext';
 import { formatNumber } from '../../domain/numbers';
-import { AppText, LinearProgress } from '../ui';
-import { ColumnRow } from './ColumnRow';
+import { AppText, ColumnRow, LinearProgress } from '../ui';
 import { MACRO_STYLES } from './macroStyles';
 
 /** The protein, carbs and fat of `totals` against the profile's targets. */

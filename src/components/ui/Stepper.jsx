@@ -5,7 +5,17 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 /** Changes `value` by `step` within `min` and `max`. `label` names it for a screen reader. */
-export function Stepper({ label, value, unit, min, max, step = 1, isLarge = false, onChange }) {
+export function Stepper({
+  label,
+  value,
+  unit,
+  min,
+  max,
+  step = 1,
+  isLarge = false,
+  isDisabled = false,
+  onChange,
+}) {
   const valueText = `${value} ${unit}`;
   useAnnouncement(valueText, { isSilentOnMount: true });
 
@@ -14,7 +24,7 @@ export function Stepper({ label, value, unit, min, max, step = 1, isLarge = fals
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
-        isDisabled={value <= min}
+        isDisabled={isDisabled || value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
       <View accessible aria-label={valueText} style={styles.value}>
@@ -28,7 +38,7 @@ export function Stepper({ label, value, unit, min, max, step = 1, isLarge = fals
       <IconButton
         icon="add"
         label={`Increase ${label}`}
-        isDisabled={value >= max}
+        isDisabled={isDisabled || value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
       />
     </Row>

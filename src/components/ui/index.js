@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipScroller } from './Chip';
 export { CircularProgress } from './CircularProgress';
+export { ColumnRow } from './ColumnRow';
 export { DateField, TimeField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldFrame';

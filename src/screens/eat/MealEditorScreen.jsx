@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Button, SearchField, StackHeader } from '../../components/ui';
+import { SearchField } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions } from '../../context/StoreContext';
@@ -72,11 +73,11 @@ export function MealEditorScreen({ route }) {
   // Repeating a meal replaces the form's values, so it is not offered once foods are added.
   const canRepeatMeal = !meal && !isReadOnly && servings.length === 0;
   const header = (
-    <StackHeader
+    <ProEditorHeader
       title={meal ? storedMealTitle : 'Add meal'}
       backButton={isSearching ? 'back' : 'close'}
       onBack={isSearching ? closeSearch : undefined}
-      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />}
+      onSave={handleSave}
     />
   );
 

@@ -2,16 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import {
-  AppText,
-  Button,
-  Card,
-  Chip,
-  FormField,
-  StackHeader,
-  TextField,
-} from '../../components/ui';
+import { AppText, Card, Chip, FormField, TextField } from '../../components/ui';
 import { spacing } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
@@ -80,16 +73,10 @@ export function ExerciseEditorScreen({ route }) {
       leaveScreen();
     }
   });
-  const header = (
-    <StackHeader
-      title={storedExercise ? 'Edit exercise' : 'New exercise'}
-      backButton="close"
-      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />}
-    />
-  );
+  const title = storedExercise ? 'Edit exercise' : 'New exercise';
 
   return (
-    <ProScreen feature="train" header={header}>
+    <ProScreen feature="train" header={<ProEditorHeader title={title} onSave={handleSave} />}>
       <Card>
         <FormField
           {...fieldProps}

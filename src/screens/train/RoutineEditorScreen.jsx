@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Button, Card, FormField, ListGroup, StackHeader, TextField } from '../../components/ui';
+import { Card, FormField, ListGroup, TextField } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions } from '../../context/StoreContext';
@@ -58,16 +59,10 @@ export function RoutineEditorScreen({ route }) {
   const handleSave = form.handleSubmit((values) =>
     runAction(() => submitRoutine(values), form.setError),
   );
-  const header = (
-    <StackHeader
-      title={routine.id ? 'Edit routine' : 'New routine'}
-      backButton="close"
-      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />}
-    />
-  );
+  const title = routine.id ? 'Edit routine' : 'New routine';
 
   return (
-    <ProScreen feature="train" header={header}>
+    <ProScreen feature="train" header={<ProEditorHeader title={title} onSave={handleSave} />}>
       <Card>
         <FormField
           form={form}

@@ -202,24 +202,35 @@ describe('ending the workout', () => {
 
     expect(screen.getByRole('button', { name: 'New workout' })).toBeOnTheScreen();
   });
+});
 
-  it('lets a lapsed subscriber finish but not edit', async () => {
+describe('after the subscription ends', () => {
+  beforeEach(async () => {
     await logSet();
     services.billing.setSubscription(null);
     await relaunchApp(services);
     await pressButton(/^Resume/);
-    expect(screen.getByLabelText(WEIGHT_FIELD)).toBeDisabled();
+  });
 
+  it('disables the set fields', () => {
+    expect(screen.getByLabelText(WEIGHT_FIELD)).toBeDisabled();
+  });
+
+  it('saves the workout on Finish', async () => {
     await pressButton('Finish');
+
     expect(screen.getByText('Strength saved')).toBeOnTheScreen();
   });
 });
 
 describe('the wake lock', () => {
-  it('is held only while the screen is open', async () => {
+  it('is held while the screen is open', () => {
     expect(services.wakeLock.isLockHeld()).toBe(true);
+  });
 
+  it('is released when the screen closes', async () => {
     await pressButton('Minimise');
+
     expect(services.wakeLock.isLockHeld()).toBe(false);
   });
 });

@@ -15,6 +15,7 @@ import {
   buildSet,
   buildWorkout,
   buildWorkoutCollection,
+  PUSH_UP,
   SQUAT,
 } from '../../../test/workoutBuilders';
 
@@ -61,6 +62,13 @@ describe('the charts', () => {
     await openTrain(buildProState({ workouts }));
 
     expect(screen.getByLabelText('Up 20% on the week before')).toBeOnTheScreen();
+  });
+
+  it('explain a volume of 0 in a week with a workout', async () => {
+    const workouts = buildWorkoutCollection(buildWorkout('2027-01-08', [buildSet(PUSH_UP, 0, 10)]));
+    await openTrain(buildProState({ workouts }));
+
+    expect(screen.getByText(/sets without a weight add nothing/)).toBeOnTheScreen();
   });
 
   it('show the volume of a tapped week in a longer range', async () => {

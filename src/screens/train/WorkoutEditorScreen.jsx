@@ -1,15 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Button, StackHeader } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { toLocalTime } from '../../domain/dates';
 import { convertWorkoutToBlocks, listLoggedSets, logTypedRows } from '../../domain/workouts/blocks';
 import { workoutDetailsSchema } from '../../domain/workouts/schemas';
 import { applyWorkoutDetails, getDurationMinutes } from '../../domain/workouts/workout';
-import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { BlockList } from './components/BlockList';
@@ -34,7 +33,6 @@ export function WorkoutEditorScreen({ route }) {
   const { haptics } = useServices();
   const { saveWorkout } = useActions();
   const askAboutUnloggedRows = useUnloggedRowsPrompt();
-  const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
 
   const [initialBlocks] = useState(() => convertWorkoutToBlocks(workout, workouts));
@@ -60,12 +58,11 @@ export function WorkoutEditorScreen({ route }) {
   const handleSave = form.handleSubmit((details) =>
     runAction(() => submitWorkout(details), form.setError),
   );
-  const saveButton = <Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />;
 
   return (
     <ProScreen
       feature="train"
-      header={<StackHeader title="Edit workout" backButton="close" action={saveButton} />}
+      header={<ProEditorHeader title="Edit workout" onSave={handleSave} />}
     >
       <WorkoutDetailsFields form={form} />
       <BlockList workout={workout} blocks={blocks} updateBlocks={setBlocks} />

@@ -137,7 +137,7 @@ describe('the summary of a routine’s workout', () => {
 
   it('updates the routine to the logged exercises on request', async () => {
     await pressButton('Finish');
-    await pressButton('Update routine to match');
+    await pressButton('Update routine');
     await pressButton('Save');
 
     expect(await readStoredRoutines()).toEqual([{ ...ROUTINE, exercises: [SQUAT_ENTRY] }]);

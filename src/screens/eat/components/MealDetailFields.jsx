@@ -1,6 +1,6 @@
-import { ColumnRow } from '../../../components/meals/ColumnRow';
 import {
   Card,
+  ColumnRow,
   DateField,
   FormField,
   SegmentedControl,

@@ -1,9 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CalorieText } from '../../../components/meals/CalorieText';
-import { ColumnRow } from '../../../components/meals/ColumnRow';
 import { MACRO_STYLES } from '../../../components/meals/macroStyles';
-import { AppText, Button, Card, FormField, NumberField, Row } from '../../../components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  ColumnRow,
+  FormField,
+  NumberField,
+  Row,
+} from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { buildMacros, calculateCalories, MACRO_FIELDS } from '../../../domain/meals/macros';
 import { macroGramsSchema } from '../../../domain/meals/meal';

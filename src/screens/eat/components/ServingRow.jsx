@@ -3,10 +3,12 @@ import { IconButton, ListRow, Row } from '../../../components/ui';
 import { calculateCalories } from '../../../domain/meals/macros';
 import { calculateServingMacros } from '../../../domain/meals/servings';
 import { formatNumber } from '../../../domain/numbers';
+import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { formatServing } from '../mealText';
 
 /** An amount of a food. `action` holds the props of the IconButton beside it. */
 export function ServingRow({ serving, action, onPress }) {
+  const isReadOnly = useIsReadOnly();
   const calories = calculateCalories(calculateServingMacros(serving));
   const subtitle = `${formatServing(serving)} · ${formatNumber(calories)}\u00a0kcal`;
   return (
@@ -18,10 +20,11 @@ export function ServingRow({ serving, action, onPress }) {
           title={serving.food.name}
           subtitle={subtitle}
           hasChevron
+          isDisabled={isReadOnly}
           onPress={onPress}
         />
       </View>
-      <IconButton {...action} />
+      <IconButton isDisabled={isReadOnly} {...action} />
     </Row>
   );
 }

@@ -26,6 +26,7 @@ export function RoutineCard({ routine, isFullWidth }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const fullWidth = width - 2 * spacing.lg;
+  const partialWidth = Math.min(fullWidth - spacing.xxl, CARD_WIDTH * fontScale);
   const startColor = isReadOnly ? 'muted' : 'primary';
   const exerciseNames = routine.exercises.map(
     ({ exerciseId }) => getExercise(customExercises, exerciseId).name,
@@ -56,12 +57,7 @@ export function RoutineCard({ routine, isFullWidth }) {
   };
 
   return (
-    <Card
-      style={[
-        styles.card,
-        { width: isFullWidth ? fullWidth : Math.min(fullWidth, CARD_WIDTH * fontScale) },
-      ]}
-    >
+    <Card style={[styles.card, { width: isFullWidth ? fullWidth : partialWidth }]}>
       <Touchable
         aria-label={`Start routine ${routine.name}`}
         isDisabled={isReadOnly}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, IconButton, MenuSheet, Row, Stepper } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { SET_COUNT_RANGE } from '../../../domain/workouts/schemas';
+import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from '../hooks/useExercise';
 import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
 
@@ -11,6 +12,7 @@ const MIN_TITLE_WIDTH = 116;
 export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
   const { fontScale } = useWindowDimensions();
   const exercise = useExercise(entry.exerciseId);
+  const isReadOnly = useIsReadOnly();
   const menuItems = useExerciseMenuItems({ entry, ...listProps });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -29,6 +31,7 @@ export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
           label={`sets of ${exercise.name}`}
           value={entry.setCount}
           unit={entry.setCount === 1 ? 'set' : 'sets'}
+          isDisabled={isReadOnly}
           onChange={onSetCountChange}
           {...SET_COUNT_RANGE}
         />

@@ -17,7 +17,7 @@ export function SaveRoutineButton({ workout }) {
 
   return (
     <Button
-      label={storedRoutine ? 'Update routine to match' : 'Save as routine'}
+      label={storedRoutine ? 'Update routine' : 'Save as routine'}
       variant="text"
       isCompact
       isDisabled={isReadOnly}

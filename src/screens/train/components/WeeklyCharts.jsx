@@ -34,6 +34,13 @@ function ChangeTag({ percentage }) {
   );
 }
 
+function describeVolume(week, averages, unit) {
+  if (week.workoutCount > 0 && week.volume === 0) {
+    return 'Volume is reps × weight, so sets without a weight add nothing here.';
+  }
+  return averages && `You average ${formatNumber(averages.volume)} ${unit} a week.`;
+}
+
 /** The weekly volume and workout count. Both charts share the range and the selected week. */
 export function WeeklyCharts() {
   const workouts = useAppStore((state) => state.workouts);
@@ -89,7 +96,7 @@ export function WeeklyCharts() {
         figure={formatNumber(selectedWeek.volume)}
         unit={`${unit} ${formatWeek(selectedWeek)}`}
         trailing={changePercentage !== 0 && <ChangeTag percentage={changePercentage} />}
-        sentence={averages && `You average ${formatNumber(averages.volume)} ${unit} a week.`}
+        sentence={describeVolume(selectedWeek, averages, unit)}
       >
         <ColumnChart bars={volumeBars} onSelect={selectWeek} />
       </ChartCard>

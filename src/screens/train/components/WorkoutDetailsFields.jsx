@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
 import {
   Card,
+  ColumnRow,
   DateField,
   FormField,
   NumberField,
-  Row,
   TextField,
   TimeField,
 } from '../../../components/ui';
@@ -28,14 +27,8 @@ export function WorkoutDetailsFields({ form }) {
         nextName="durationMinutes"
       />
       <FormField {...fieldProps} name="date" component={DateField} label="Date" today={today} />
-      <Row gap="md" style={styles.row}>
-        <FormField
-          {...fieldProps}
-          name="startTime"
-          component={TimeField}
-          label="Start"
-          style={styles.field}
-        />
+      <ColumnRow minColumnWidth={116}>
+        <FormField {...fieldProps} name="startTime" component={TimeField} label="Start" />
         <FormField
           {...fieldProps}
           name="durationMinutes"
@@ -45,9 +38,8 @@ export function WorkoutDetailsFields({ form }) {
           isInteger
           maxLength={4}
           nextName="note"
-          style={styles.field}
         />
-      </Row>
+      </ColumnRow>
       <FormField
         {...fieldProps}
         name="note"
@@ -59,8 +51,3 @@ export function WorkoutDetailsFields({ form }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  field: { flex: 1 },
-});

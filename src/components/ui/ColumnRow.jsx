@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Row } from '../ui';
+import { Row } from './Row';
 
 /** Equal columns that wrap below `minColumnWidth`, which grows with the system's text size. */
 export function ColumnRow({ minColumnWidth, children }) {
