@@ -23,7 +23,7 @@ SplashScreen.preventAutoHideAsync();
 export function App({ services }) {
   const [appStore] = useState(() => createAppStore(services));
   const isHydrated = useStore(appStore.store, (state) => state.isHydrated);
-  const hydrationFailure = useStore(appStore.store, (state) => state.hydrationFailure);
+  const appFailure = useStore(appStore.store, (state) => state.appFailure);
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const [hasReadStorage, setHasReadStorage] = useState(false);
   const isReady = Boolean(areFontsLoaded || fontError) && hasReadStorage;
@@ -57,8 +57,8 @@ export function App({ services }) {
             <PaletteProvider>
               <StatusBar style="auto" />
               <AppLockGate>
-                {hydrationFailure ? (
-                  <RecoveryScreen failure={hydrationFailure} />
+                {appFailure ? (
+                  <RecoveryScreen failure={appFailure} />
                 ) : (
                   <ErrorBoundary onError={appStore.actions.reportCrash}>
                     {isHydrated && <AppShell />}

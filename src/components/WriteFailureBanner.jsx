@@ -7,7 +7,7 @@ export function WriteFailureBanner() {
     <Banner
       tone="danger"
       title="Your latest changes aren’t saved yet"
-      message="Your phone may be full. Free up some space without closing Phasewell. We’ll keep trying."
+      message="Free up space without closing Phasewell."
       action={{ label: 'Retry', onPress: flushWrites }}
     />
   );

@@ -19,7 +19,8 @@ export function createAppStore(services) {
     ...INITIAL_STORED_STATE,
     // The fields below are not persisted.
     isHydrated: false,
-    hydrationFailure: null,
+    // The `{ kind, corruptKeys }` that the recovery screen explains.
+    appFailure: null,
     hasWriteFailed: false,
     today: toLocalDate(services.clock.getNow()),
     entitlementStatus: 'none',
@@ -39,10 +40,10 @@ export function createAppStore(services) {
       storage,
       skipHydration: true,
       onRehydrateStorage: () => (_state, error) => {
-        const hydrationFailure = error
+        const appFailure = error
           ? { kind: error.kind ?? 'unreadable', corruptKeys: error.corruptKeys ?? [] }
           : null;
-        store.setState({ hydrationFailure });
+        store.setState({ appFailure });
       },
     }),
   );

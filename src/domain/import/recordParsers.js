@@ -10,18 +10,18 @@ import {
   customExerciseSchema,
   routineSchema,
   setValuesSchema,
+  timestampSchema,
   workoutSchema,
 } from '../workouts/schemas';
 
-// A photo's id becomes part of a file path and of a URL.
 const ID_PATTERN = /^[\w-]{1,64}$/;
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT/;
 
-const idSchema = string().required().matches(ID_PATTERN);
-// Timestamps are compared as strings, so each one is converted to UTC with milliseconds.
-const timestampSchema = string()
-  .transform((text) => (TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null))
-  .required();
+/** An id becomes part of a file path or a URL, or an object's key. */
+function isValidId(value) {
+  return typeof value === 'string' && ID_PATTERN.test(value) && !(value in Object.prototype);
+}
+
+const idSchema = string().test(isValidId);
 const stampedFields = { id: idSchema, updatedAt: timestampSchema };
 
 // `planPeriods` validates the dates, which depend on the stored periods.
@@ -34,10 +34,6 @@ const cycleSchema = object({
 
 function createParser(schema) {
   return (value) => schema.validateSync(value, { stripUnknown: true });
-}
-
-function isValidId(value) {
-  return typeof value === 'string' && ID_PATTERN.test(value);
 }
 
 function hasDistinctIds(records) {
@@ -64,8 +60,6 @@ function createWorkoutParser() {
   const parseFields = createParser(
     workoutSchema.shape({
       ...stampedFields,
-      startedAt: timestampSchema,
-      endedAt: timestampSchema.concat(workoutSchema.fields.endedAt),
       sets: array().min(1).required().test(hasDistinctIds),
     }),
   );
@@ -91,8 +85,12 @@ export const parseProfile = createParser(
 export function createRecordParsers() {
   return {
     cycles: createParser(cycleSchema),
-    customExercises: createParser(customExerciseSchema),
-    routines: createParser(routineSchema),
+    customExercises: createParser(customExerciseSchema.shape({ id: idSchema })),
+    routines: createParser(
+      routineSchema.test(({ exercises }) =>
+        exercises.every(({ exerciseId }) => isValidId(exerciseId)),
+      ),
+    ),
     workouts: createWorkoutParser(),
     meals: createParser(mealSchema.shape(stampedFields)),
     journalEntries: createParser(journalEntrySchema.shape(stampedFields)),

@@ -10,19 +10,19 @@ export const REPS_RANGE = { min: 1, max: 200 };
 export const WEIGHT_RANGE = { min: 0, max: 1000 };
 export const SET_COUNT_RANGE = { min: 1, max: 999 };
 
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT/;
+
 const idSchema = string().required();
 const nameSchema = string()
   .trim()
   .required('Enter a name.')
   .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
 const noteSchema = string().trim().max(MAX_NOTE_LENGTH, `Use up to ${MAX_NOTE_LENGTH} characters.`);
+
+/** Converts an ISO timestamp to UTC with milliseconds, because timestamps are compared as strings. */
 export const timestampSchema = string()
-  .required()
-  .test(
-    'timestamp',
-    '${path} must be an ISO timestamp',
-    (value) => !Number.isNaN(Date.parse(value)),
-  );
+  .transform((text) => (TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null))
+  .required('${path} must be an ISO timestamp');
 
 /** What the user enters for a set. `reps` and `weight` may be numbers or typed text. */
 export const setValuesSchema = object({

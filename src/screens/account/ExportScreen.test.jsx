@@ -8,6 +8,13 @@ async function openExport() {
   return services;
 }
 
+async function shareExport() {
+  const services = await openExport();
+  await pressButton('Save or share file');
+  await advanceTime(100);
+  return services;
+}
+
 describe('Export data', () => {
   it('says that image files are not included', async () => {
     await openExport();
@@ -15,12 +22,15 @@ describe('Export data', () => {
     expect(screen.getByText('Image files aren’t included')).toBeOnTheScreen();
   });
 
-  it('shares a dated file, and does not claim that it was saved', async () => {
-    const services = await openExport();
-    await pressButton('Save or share file');
-    await advanceTime(100);
+  it('shares a dated file', async () => {
+    const services = await shareExport();
 
     expect(services.exportFiles.getSharedFile().fileName).toBe('phasewell-2027-01-09.json');
+  });
+
+  it('does not claim that the file was saved', async () => {
+    await shareExport();
+
     expect(screen.queryByText(/saved|exported|backed up/i)).toBeNull();
   });
 });

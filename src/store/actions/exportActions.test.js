@@ -71,7 +71,7 @@ describe('shareExport', () => {
     const { store, actions } = await createTestStore({ rawValues });
     await expect(actions.shareExport()).rejects.toThrow();
 
-    expect(store.getState().hydrationFailure.corruptKeys).toEqual(['phasewell:workouts:2020-01']);
+    expect(store.getState().appFailure.corruptKeys).toEqual(['phasewell:workouts:2020-01']);
   });
 
   it('reports a file that cannot be written', async () => {

@@ -47,11 +47,18 @@ async function importInto(state, text) {
 }
 
 describe('pickImportDocument', () => {
-  it('deletes the picker’s copy', async () => {
+  it('resolves to the name and text of the file', async () => {
     const { actions, services } = await createTestStore();
     services.documentPicker.setDocument({ name: 'a.json', text: '{}' });
 
     expect(await actions.pickImportDocument()).toEqual({ name: 'a.json', text: '{}' });
+  });
+
+  it('deletes the picker’s copy', async () => {
+    const { actions, services } = await createTestStore();
+    services.documentPicker.setDocument({ text: '{}' });
+    await actions.pickImportDocument();
+
     expect(services.documentPicker.countCopies()).toBe(0);
   });
 
@@ -121,10 +128,15 @@ describe('importing a Phasewell export', () => {
     });
   });
 
-  it('applies the settings before onboarding, and asks permission for their reminders', async () => {
-    const { profile, services } = await importInto({}, fullExportText);
+  it('applies the settings before onboarding', async () => {
+    const { profile } = await importInto({}, fullExportText);
 
     expect(profile).toMatchObject({ avgCycleLength: 30, weightUnit: 'lb', remindersPeriod: true });
+  });
+
+  it('requests the permission for imported reminders', async () => {
+    const { services } = await importInto({}, fullExportText);
+
     expect(await services.notifications.getPermission()).toBe('granted');
   });
 
@@ -171,6 +183,11 @@ describe('importing a Phasewell export', () => {
     ['invalidRecord', { photos: [buildPhoto(2, { id: '../photo' })] }],
     ['invalidRecord', { workouts: [buildWorkout('2027-01-02', undefined, { startedAt: '1' })] }],
     ['invalidRecord', { workouts: [{ ...WORKOUT, sets: [WORKOUT.sets[0], WORKOUT.sets[0]] }] }],
+    ['invalidRecord', { exercises: [{ ...CUSTOM_EXERCISE, id: 'constructor' }] }],
+    [
+      'invalidRecord',
+      { routines: [{ ...ROUTINE, exercises: [{ exerciseId: 'toString', setCount: 1 }] }] },
+    ],
     ['invalidDate', { cycles: [buildCycle('0026-12-01', '0026-12-05')] }],
     ['futureDate', { journalEntries: [buildEntry('2027-01-12')] }],
     ['overlappingPeriod', { cycles: [buildCycle('2027-01-01')] }],

@@ -10,10 +10,10 @@ export function createStorageActions({ store, services, storage }) {
   function reportCrash() {
     const corruptKeys = listMalformedKeys(store.getState());
     const kind = corruptKeys.length > 0 ? 'corrupt' : 'crash';
-    store.setState({ hydrationFailure: { kind, corruptKeys } });
+    store.setState({ appFailure: { kind, corruptKeys } });
   }
 
-  /** Loads the stored data, or sets `hydrationFailure` and leaves the stored bytes untouched. */
+  /** Loads the stored data, or sets `appFailure` and leaves the stored bytes untouched. */
   async function hydrateStore() {
     storage.disableWrites();
     store.setState({ isHydrated: false });
@@ -37,14 +37,14 @@ export function createStorageActions({ store, services, storage }) {
   /** A hydrated store is not read again, because it may hold changes that are not stored yet. */
   async function reopenApp() {
     if (store.getState().isHydrated) {
-      store.setState({ hydrationFailure: null });
+      store.setState({ appFailure: null });
     } else {
       await hydrateStore();
     }
   }
 
   async function quarantineCorruptValues() {
-    const { corruptKeys } = store.getState().hydrationFailure;
+    const { corruptKeys } = store.getState().appFailure;
     await requireStoredState(storage);
     await quarantineKeys(keyValueStorage, corruptKeys, clock.getNow());
     await hydrateStore();

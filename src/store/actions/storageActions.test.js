@@ -29,7 +29,7 @@ describe('hydrateStore', () => {
     async (text) => {
       const { store } = await createTestStore({ rawValues: { 'phasewell:meals:2026-11': text } });
 
-      expect(store.getState().hydrationFailure).toEqual({
+      expect(store.getState().appFailure).toEqual({
         kind: 'corrupt',
         corruptKeys: ['phasewell:meals:2026-11'],
       });
@@ -41,7 +41,7 @@ describe('hydrateStore', () => {
       rawValues: { 'phasewell:formatVersion': '2', 'phasewell:sleep:2027-01': '[]' },
     });
 
-    expect(store.getState().hydrationFailure.kind).toBe('newerVersion');
+    expect(store.getState().appFailure.kind).toBe('newerVersion');
   });
 
   it('reports a failed read', async () => {
@@ -49,7 +49,7 @@ describe('hydrateStore', () => {
     services.keyValueStorage.setMode('readFailure');
     const { store } = await launchStore(services);
 
-    expect(store.getState().hydrationFailure.kind).toBe('unreadable');
+    expect(store.getState().appFailure.kind).toBe('unreadable');
   });
 
   it('writes nothing after a failure', async () => {
@@ -104,7 +104,7 @@ describe('hydrateStore', () => {
 describe('reportCrash', () => {
   function diagnoseStore({ store, actions }) {
     actions.reportCrash();
-    return store.getState().hydrationFailure;
+    return store.getState().appFailure;
   }
 
   it.each([

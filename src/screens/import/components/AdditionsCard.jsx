@@ -4,8 +4,11 @@ import { AppText, Card } from '../../../components/ui';
 import { formatFullDate } from '../../../domain/dateFormats';
 import { calculateSum } from '../../../domain/numbers';
 
+/** The range wraps only between its dates. */
 function describeDateRange({ startDate, endDate }) {
-  return [...new Set([startDate, endDate])].map(formatFullDate).join(' – ');
+  return [...new Set([startDate, endDate])]
+    .map((date) => formatFullDate(date).replaceAll(' ', '\u00A0'))
+    .join(' – ');
 }
 
 export function AdditionsCard({ title, plan }) {
