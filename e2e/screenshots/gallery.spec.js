@@ -65,7 +65,7 @@ test('gallery long content', async ({ app }) => {
   await app.fillField('Album name', 'Shoulders and upper back, утро, 鏡の前で撮影');
   await app.fillField('Note', 'Same spot by the window, before breakfast. '.repeat(11));
   await app.pressButton('Save');
-  await app.scrollToText('Not backed up');
+  await app.scrollToText('Shoulders and upper back');
   await app.captureScreen('gallery-detail-long', 'Not backed up');
   await app.pressButton('Compare');
   await app.captureScreen('gallery-compare-long', 'apart');
@@ -89,6 +89,7 @@ test('gallery backup and badges', async ({ app, page }) => {
   await app.getText('Retry all').waitFor();
   await app.setMode('network', 'offline');
   await takePhoto(app);
+  await app.getText('Photo added').waitFor({ state: 'hidden' });
   await app.captureScreen('gallery-grid', 'Pending');
   await app.pressButton(/Failed$/);
   await app.scrollToText('Backup failed');

@@ -22,9 +22,8 @@ export function createPhotoActions(context) {
 
   /**
    * The photo side of Delete all data: removes the records, the files and the recovery codes, and
-   * queues the remote wipe. Resolves to `{ isRemoteWipePending }` after waiting for the server for
-   * at most `REMOTE_WIPE_TIMEOUT_MS`. The store field of that name stays true, across launches,
-   * until the server confirms.
+   * queues the remote wipe. Waits for the server for at most `REMOTE_WIPE_TIMEOUT_MS`. The
+   * store's `isRemoteWipePending` stays true, across launches, until the server confirms.
    */
   async function wipePhotoData() {
     // The queue is emptied first, because a task that started later would create a new code.
@@ -36,7 +35,6 @@ export function createPhotoActions(context) {
     await storage.flushWrites();
     await services.photoFiles.deleteAllFiles();
     await waitWithTimeout(backupActions.resumeBackupQueue(), REMOTE_WIPE_TIMEOUT_MS);
-    return { isRemoteWipePending: store.getState().isRemoteWipePending };
   }
 
   return {

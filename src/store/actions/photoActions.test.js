@@ -13,15 +13,17 @@ async function wipeWhileOffline() {
   const app = await createBackupStore();
   await app.addPhoto(1);
   await app.setNetworkMode('offline');
-  return { ...app, result: await app.actions.wipePhotoData() };
+  await app.actions.wipePhotoData();
+  return app;
 }
 
 describe('wipePhotoData', () => {
   it('leaves no record, file, secret or remote copy', async () => {
     const app = await createBackupStore();
     await app.addPhoto(1);
+    await app.actions.wipePhotoData();
 
-    expect(await app.actions.wipePhotoData()).toEqual({ isRemoteWipePending: false });
+    expect(app.store.getState().isRemoteWipePending).toBe(false);
     expect(app.listPhotos()).toEqual([]);
     expect(app.services.photoFiles.listFiles()).toEqual([]);
     expect(await app.services.secureStorage.listKeys()).toEqual([]);
@@ -29,9 +31,9 @@ describe('wipePhotoData', () => {
   });
 
   it('keeps only the token while offline', async () => {
-    const { services, code, result } = await wipeWhileOffline();
+    const { services, code, store } = await wipeWhileOffline();
 
-    expect(result).toEqual({ isRemoteWipePending: true });
+    expect(store.getState().isRemoteWipePending).toBe(true);
     expect(JSON.parse(await services.secureStorage.getItem(SECRETS_KEY))).toEqual({
       recoveryCode: null,
       previousCodes: [],
@@ -56,7 +58,8 @@ describe('wipePhotoData', () => {
     await app.addPhoto(1);
     const wipe = app.actions.wipePhotoData();
     await jest.advanceTimersByTimeAsync(3000);
-    expect(await wipe).toEqual({ isRemoteWipePending: true });
+    await wipe;
+    expect(app.store.getState().isRemoteWipePending).toBe(true);
 
     await releaseUpload();
     expect(await app.backup.listPhotos()).toEqual([]);
@@ -92,7 +95,8 @@ describe('wipePhotoData', () => {
   it('has nothing pending if backup was never on', async () => {
     const app = await createPhotoStore();
     await app.setNetworkMode('offline');
+    await app.actions.wipePhotoData();
 
-    expect(await app.actions.wipePhotoData()).toEqual({ isRemoteWipePending: false });
+    expect(app.store.getState().isRemoteWipePending).toBe(false);
   });
 });

@@ -1,18 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/layout';
 import { useServices } from '../../../context/ServicesContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useAppStore } from '../../../context/StoreContext';
-import { listAlbums } from '../../../domain/photos/albums';
 import { listViewablePhotos } from '../../../domain/photos/photo';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppStatus } from '../../../hooks/useAppStatus';
 import { usePalette } from '../../../hooks/usePalette';
-import { describeAlbum } from '../photoText';
 import { useCountdown } from '../useCountdown';
+import { CameraAlbumPicker } from './CameraAlbumPicker';
 import { CameraOptions } from './CameraOptions';
 import { PhotoImage } from './PhotoImage';
 import { ShutterButton } from './ShutterButton';
@@ -92,25 +91,7 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
           </View>
         )}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.albums}
-        contentContainerStyle={styles.albumsContent}
-      >
-        <AppText variant="overline" color="onStage">
-          Album
-        </AppText>
-        {listAlbums(photos).map((name) => (
-          <StageChip
-            key={name}
-            label={name}
-            aria-label={describeAlbum(name)}
-            isSelected={name === album}
-            onPress={() => onChange({ album: name })}
-          />
-        ))}
-      </ScrollView>
+      <CameraAlbumPicker value={album} onChange={(name) => onChange({ album: name })} />
       <View style={styles.controls}>
         <ShutterButton
           isCountingDown={isCountingDown}
@@ -135,14 +116,6 @@ const styles = StyleSheet.create({
   guide: { opacity: 0.35 },
   countdown: { width: 160, height: 160, borderRadius: radii.pill, justifyContent: 'center' },
   countdownText: { fontSize: 96, lineHeight: 116, textAlign: 'center' },
-  albums: { flexGrow: 0 },
-  albumsContent: {
-    alignItems: 'center',
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    gap: spacing.sm,
-  },
   controls: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   flipButton: { position: 'absolute', right: spacing.xxxl },
 });

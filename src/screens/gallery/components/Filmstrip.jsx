@@ -30,6 +30,7 @@ export function Filmstrip({ photos, selectedId, onSelect }) {
           color="onStage"
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
         >
           {formatFullDate(photo.takenAt)}
@@ -56,8 +57,10 @@ export function Filmstrip({ photos, selectedId, onSelect }) {
 const styles = StyleSheet.create({
   strip: { height: 126 },
   content: { paddingHorizontal: spacing.md },
-  thumbnail: { width: 84, paddingHorizontal: spacing.xs, gap: spacing.xs },
+  thumbnail: { width: 88, gap: spacing.xs },
   image: {
+    width: 76,
+    alignSelf: 'center',
     aspectRatio: PHOTO_ASPECT_RATIO,
     borderRadius: radii.field,
     borderWidth: 2,

@@ -44,9 +44,7 @@ export function RestoreProgress({ restore }) {
   const runAction = useActionRunner();
 
   function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
     runAction(closePhotoRestore);
   }
 
