@@ -78,6 +78,14 @@ describe('adding a photo', () => {
     expect(screen.getByText('Choose an album or name a new one.')).toBeOnTheScreen();
   });
 
+  it('returns to the grid if the picker is cancelled', async () => {
+    const { photoLibrary } = await openGallery();
+    jest.spyOn(photoLibrary, 'pickPhoto').mockResolvedValue(null);
+    await pressButtons('Add photo', /^Photo library/);
+
+    expect(screen.queryByText(/^(Add a photo|New photo)$/)).toBeNull();
+  });
+
   it('explains a denied library permission', async () => {
     const { photoLibrary } = await openGallery();
     photoLibrary.setMode('denied');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../components/ui';
 import { spacing } from '../../constants/layout';
+import { GRAPHIC_MAX_FONT_SCALE } from '../../constants/typography';
 import { useAppStore } from '../../context/StoreContext';
 import { findRecord } from '../../domain/monthlyRecords';
 import { formatTimeBetween, hasSamePhase, suggestComparison } from '../../domain/photos/comparison';
@@ -80,7 +81,12 @@ export function PhotoCompareScreen({ route }) {
         </View>
       </ScrollView>
       <Row style={styles.toolbar}>
-        <AppText variant="caption" color="onStage" style={[styles.hint, styles.secondary]}>
+        <AppText
+          variant="caption"
+          color="onStage"
+          maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
+          style={[styles.hint, styles.secondary]}
+        >
           {`Choose the ${SIDE_NAMES[selectedIndex]} photo,\nor tap the other side.`}
         </AppText>
         <StageChip

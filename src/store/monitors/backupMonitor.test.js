@@ -90,6 +90,9 @@ const OPERATIONS = {
   },
   restampPhotos: ({ app }, index) =>
     app.actions.saveProfileSettings({ avgCycleLength: pickItem([21, 28], index) }),
+  verifyBackup({ app }) {
+    app.actions.verifyBackup();
+  },
   setNetwork: ({ services }, index) =>
     services.network.setMode(pickItem(['online', 'online', 'offline'], index)),
   setServerFailure: ({ services }, index) =>

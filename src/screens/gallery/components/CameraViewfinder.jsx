@@ -15,7 +15,6 @@ import { CameraAlbumPicker } from './CameraAlbumPicker';
 import { CameraOptions } from './CameraOptions';
 import { PhotoImage } from './PhotoImage';
 import { ShutterButton } from './ShutterButton';
-import { StageChip } from './StageChip';
 import { StageScreen } from './StageScreen';
 
 const CAMERA_ERROR_MESSAGE = 'The camera isn’t available. Close it and try again.';

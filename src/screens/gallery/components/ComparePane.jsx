@@ -27,7 +27,13 @@ export function ComparePane({ photo, sideName, isSelected, onPress }) {
       </AppText>
       <Row gap="xs" style={styles.details}>
         {phaseStyle && <Icon name={phaseStyle.icon} size={13} color={phaseStyle.color} />}
-        <AppText variant="caption" color="onStage" align="center" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="onStage"
+          align="center"
+          numberOfLines={2}
+          style={styles.caption}
+        >
           {phaseStyle ? `${getSpokenPhaseName(photo.phase)} · ${photo.album}` : photo.album}
         </AppText>
       </Row>
