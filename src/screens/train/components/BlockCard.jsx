@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Card, IconButton, MenuSheet, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
+import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { isAssisted } from '../../../domain/workouts/exercises';
 import { updateById } from '../../../domain/workouts/lists';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
@@ -11,6 +12,17 @@ import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
 import { HowToSheet } from './HowToSheet';
 import { RestDurationSheet } from './RestDurationSheet';
 import { SetTable } from './SetTable';
+
+/** With large text an icon replaces the label, which would leave the name too little width. */
+function HowToButton({ exercise, onPress }) {
+  const { fontScale } = useWindowDimensions();
+  const label = `How to do ${exercise.name}`;
+  return fontScale > GRAPHIC_MAX_FONT_SCALE ? (
+    <IconButton icon="information-circle-outline" label={label} variant="plain" onPress={onPress} />
+  ) : (
+    <Button label="How to" aria-label={label} variant="text" isCompact onPress={onPress} />
+  );
+}
 
 export const BlockCard = memo(function BlockCard({
   block,
@@ -58,13 +70,7 @@ export const BlockCard = memo(function BlockCard({
             {isAssisted(exercise) && ' · Weight is assistance'}
           </AppText>
         </View>
-        <Button
-          label="How to"
-          aria-label={`How to do ${exercise.name}`}
-          variant="text"
-          isCompact
-          onPress={() => setOpenSheet('howTo')}
-        />
+        <HowToButton exercise={exercise} onPress={() => setOpenSheet('howTo')} />
         <IconButton
           icon="ellipsis-horizontal"
           label={`Options for ${exercise.name}`}
