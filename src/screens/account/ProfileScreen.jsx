@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ColumnRow } from '../../components/meals/ColumnRow';
 import {
   AppText,
   Button,
   Card,
+  ColumnRow,
   FormField,
   NumberField,
   Row,
