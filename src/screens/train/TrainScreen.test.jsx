@@ -64,6 +64,13 @@ describe('the charts', () => {
     expect(screen.getByLabelText('Up 20% on the week before')).toBeOnTheScreen();
   });
 
+  it('explain a range without workouts', async () => {
+    const workouts = buildWorkoutCollection(buildWorkout('2026-09-02'));
+    await openTrain(buildProState({ workouts }));
+
+    expect(screen.getByText(/^No workouts in these weeks/)).toBeOnTheScreen();
+  });
+
   it('explain a volume of 0 in a week with a workout', async () => {
     const workouts = buildWorkoutCollection(buildWorkout('2027-01-08', [buildSet(PUSH_UP, 0, 10)]));
     await openTrain(buildProState({ workouts }));

@@ -34,8 +34,11 @@ function ChangeTag({ percentage }) {
   );
 }
 
-function describeVolume(week, averages, unit) {
-  if (week.workoutCount > 0 && week.volume === 0) {
+function describeVolume({ weeks, selectedWeek, averages, unit }) {
+  if (weeks.every(({ workoutCount }) => workoutCount === 0)) {
+    return 'No workouts in these weeks. Your next one will show here.';
+  }
+  if (selectedWeek.workoutCount > 0 && selectedWeek.volume === 0) {
     return 'Volume is reps × weight, so sets without a weight add nothing here.';
   }
   return averages && `You average ${formatNumber(averages.volume)} ${unit} a week.`;
@@ -96,7 +99,7 @@ export function WeeklyCharts() {
         figure={formatNumber(selectedWeek.volume)}
         unit={`${unit} ${formatWeek(selectedWeek)}`}
         trailing={changePercentage !== 0 && <ChangeTag percentage={changePercentage} />}
-        sentence={describeVolume(selectedWeek, averages, unit)}
+        sentence={describeVolume({ weeks, selectedWeek, averages, unit })}
       >
         <ColumnChart bars={volumeBars} onSelect={selectWeek} />
       </ChartCard>
