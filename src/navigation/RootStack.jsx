@@ -27,6 +27,9 @@ const ROUTES = [
   ...importRoutes,
 ];
 
+// From iOS 26, a back swipe may start anywhere by default, which conflicts with `SwipeArea`.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // An `isModal` route only slides like a modal. A native one would hide the sheets and dialogs.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
@@ -35,7 +38,7 @@ export function RootStack() {
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Main' : 'Welcome'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       UNSTABLE_router={ignoreStaleActions}
     >
       {ROUTES.map(({ name, component, isModal }) => (

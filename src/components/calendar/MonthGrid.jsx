@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { GRAPHIC_MAX_FONT_SCALE } from '../../constants/typography';
 import { formatMonth } from '../../domain/dateFormats';
 import { addMonths, listMonthWeeks } from '../../domain/dates';
-import { AppText, IconButton, Row } from '../ui';
+import { AppText, IconButton, Row, SwipeArea } from '../ui';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
-const SWIPE_DISTANCE = 24;
 
 /**
  * A month that changes by swipe or arrow, up to `lastMonth`. `renderWeek(dates)` draws one row of
@@ -19,12 +17,6 @@ export function MonthGrid({ month, lastMonth, onMonthChange, renderWeek }) {
       onMonthChange(nextMonth);
     }
   }
-
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => moveMonth(translationX < 0 ? 1 : -1));
 
   return (
     <View>
@@ -67,15 +59,13 @@ export function MonthGrid({ month, lastMonth, onMonthChange, renderWeek }) {
           </AppText>
         ))}
       </View>
-      <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false}>
-          {listMonthWeeks(month).map((dates, index) => (
-            <View key={index} style={styles.week}>
-              {renderWeek(dates)}
-            </View>
-          ))}
-        </View>
-      </GestureDetector>
+      <SwipeArea onSwipe={moveMonth}>
+        {listMonthWeeks(month).map((dates, index) => (
+          <View key={index} style={styles.week}>
+            {renderWeek(dates)}
+          </View>
+        ))}
+      </SwipeArea>
     </View>
   );
 }

@@ -30,6 +30,7 @@ export { Skeleton } from './Skeleton';
 export { StackHeader } from './StackHeader';
 export { StatisticRow } from './StatisticRow';
 export { Stepper } from './Stepper';
+export { SwipeArea } from './SwipeArea';
 export { SwitchRow } from './SwitchRow';
 export { TabList } from './TabList';
 export { Tag } from './Tag';

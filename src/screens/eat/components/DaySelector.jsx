@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AppText, Button, IconButton, Row } from '../../../components/ui';
+import { AppText, Button, IconButton, Row, SwipeArea } from '../../../components/ui';
 import { sizes } from '../../../constants/layout';
 import { formatRelativeDate } from '../../../domain/dateFormats';
 import {
@@ -14,8 +13,6 @@ import { listRecordsOn } from '../../../domain/monthlyRecords';
 import { useToday } from '../../../hooks/useToday';
 import { WeekDayButton } from './WeekDayButton';
 
-const SWIPE_DISTANCE = 24;
-
 /** The week that contains `date`. Its arrows, or a swipe, move the selection by a week. */
 export function DaySelector({ meals, date, maximumDate, onSelect }) {
   const today = useToday();
@@ -24,12 +21,6 @@ export function DaySelector({ meals, date, maximumDate, onSelect }) {
   function moveByWeeks(weekCount) {
     onSelect(getEarlierDate(addDays(date, weekCount * DAYS_PER_WEEK), maximumDate));
   }
-
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }, isSuccess) => isSuccess && moveByWeeks(translationX > 0 ? -1 : 1));
 
   return (
     <View>
@@ -60,21 +51,19 @@ export function DaySelector({ meals, date, maximumDate, onSelect }) {
           onPress={() => moveByWeeks(1)}
         />
       </Row>
-      <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false} style={styles.week}>
-          {weekDates.map((weekDate) => (
-            <WeekDayButton
-              key={weekDate}
-              date={weekDate}
-              mealCount={listRecordsOn(meals, weekDate).length}
-              isToday={weekDate === today}
-              isSelected={weekDate === date}
-              isDisabled={weekDate > maximumDate}
-              onPress={() => onSelect(weekDate)}
-            />
-          ))}
-        </View>
-      </GestureDetector>
+      <SwipeArea onSwipe={moveByWeeks} style={styles.week}>
+        {weekDates.map((weekDate) => (
+          <WeekDayButton
+            key={weekDate}
+            date={weekDate}
+            mealCount={listRecordsOn(meals, weekDate).length}
+            isToday={weekDate === today}
+            isSelected={weekDate === date}
+            isDisabled={weekDate > maximumDate}
+            onPress={() => onSelect(weekDate)}
+          />
+        ))}
+      </SwipeArea>
     </View>
   );
 }
