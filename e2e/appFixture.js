@@ -37,6 +37,15 @@ export async function createAppDriver(page) {
     return page.getByRole(role, { name, exact: true }).first().click();
   }
 
+  /** Drags from the center of `locator` to the left edge of the screen. */
+  async function swipeLeft(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(1, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+  }
+
   function fillField(name, text) {
     return page.getByRole('textbox', { name, exact: true }).fill(text);
   }
@@ -76,6 +85,7 @@ export async function createAppDriver(page) {
     pressControl,
     pressButton: (name) => pressControl('button', name),
     openTab: (name) => pressControl('tab', name),
+    swipeLeft,
     fillField,
     pickDate,
     getText,

@@ -20,13 +20,7 @@ test('onboarding and a purchase survive a reload', async ({ app, page }) => {
 test('a swipe moves the calendar to the next month', async ({ app, page }) => {
   await app.loadScenario('free');
   await app.openTab('Cycle');
-  await page.getByRole('button', { name: /^Saturday, 16 January/ }).hover();
-  await page.mouse.down();
-  const { x, y, height } = await page
-    .getByRole('button', { name: /^Monday, 11 January/ })
-    .boundingBox();
-  await page.mouse.move(x, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await app.swipeLeft(page.getByRole('button', { name: /^Saturday, 16 January/ }));
 
   await expect(app.getText('February 2027')).toBeVisible();
 });

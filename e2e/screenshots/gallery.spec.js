@@ -48,6 +48,9 @@ test('gallery detail and comparison', async ({ app }) => {
   await app.pressButton('Gallery');
   await app.pressButton(/^9 Jan 2027/);
   await app.captureScreen('gallery-detail', 'Not backed up');
+  await app.pressButton('Enlarge photo');
+  await app.captureScreen('gallery-zoom', 'double-tap to zoom');
+  await app.pressButton('Close');
   await app.pressButton('Compare');
   await app.captureScreen('gallery-compare', 'apart');
   await app.pressButton('Close');

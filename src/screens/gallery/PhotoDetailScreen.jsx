@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { PhaseChip } from '../../components/PhaseChip';
 import { ProScreen } from '../../components/pro/ProScreen';
 import {
@@ -5,11 +6,13 @@ import {
   Button,
   Card,
   EmptyState,
+  IconButton,
   ListGroup,
   Row,
   Screen,
   StackHeader,
 } from '../../components/ui';
+import { spacing } from '../../constants/layout';
 import { useDialogs } from '../../context/DialogContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { formatFullDate } from '../../domain/dateFormats';
@@ -73,6 +76,12 @@ export function PhotoDetailScreen({ navigation, route }) {
             filter={filter}
             onSelect={({ id }) => navigation.setParams({ photoId: id })}
           />
+          <IconButton
+            icon="expand"
+            label="Enlarge photo"
+            onPress={() => navigation.navigate('PhotoZoom', { photo })}
+            style={styles.zoomButton}
+          />
         </PhotoFrame>
       ) : (
         <EmptyState
@@ -111,3 +120,7 @@ export function PhotoDetailScreen({ navigation, route }) {
     </ProScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

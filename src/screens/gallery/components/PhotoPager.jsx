@@ -1,15 +1,23 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../components/ui';
+import { IconButton, SwipeArea } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { useAppStore } from '../../../context/StoreContext';
 import { findAdjacentPhotos } from '../../../domain/photos/grid';
 
-/** Overlays buttons that step from the photo `photoId` through the photos that match `filter`. */
+/** Steps from `photoId` through the photos that match `filter`, by button or by swipe. */
 export function PhotoPager({ photoId, filter, onSelect }) {
   const photos = useAppStore((state) => state.photos);
   const { newerPhoto, olderPhoto } = findAdjacentPhotos(photos, photoId, filter);
+
+  function handleSwipe(step) {
+    const photo = step > 0 ? olderPhoto : newerPhoto;
+    if (photo) {
+      onSelect(photo);
+    }
+  }
+
   return (
-    <>
+    <SwipeArea onSwipe={handleSwipe} style={StyleSheet.absoluteFill}>
       {newerPhoto && (
         <IconButton
           icon="arrow-back"
@@ -26,7 +34,7 @@ export function PhotoPager({ photoId, filter, onSelect }) {
           style={[styles.button, styles.right]}
         />
       )}
-    </>
+    </SwipeArea>
   );
 }
 

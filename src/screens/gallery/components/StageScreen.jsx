@@ -7,7 +7,7 @@ import { spacing } from '../../../constants/layout';
 import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { usePalette } from '../../../hooks/usePalette';
 
-/** The black frame of the camera and the comparison. */
+/** The black frame of the camera, the enlarged photo and the comparison. */
 export function StageScreen({ title, actions, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
