@@ -10,7 +10,7 @@ function describePrompt({ startDate, profile, today }) {
   if (canBeOngoing(startDate, today)) {
     return {
       title: 'Has your period ended?',
-      message: `Until it does, your phases assume the usual ${profile.avgPeriodLength} days.`,
+      message: `Until you log its end, your phases assume the usual ${profile.avgPeriodLength} days.`,
       endDate: today,
     };
   }

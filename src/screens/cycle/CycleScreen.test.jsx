@@ -96,4 +96,10 @@ describe('CycleScreen', () => {
 
     expect(screen.getByText('No end logged · Current cycle')).toBeOnTheScreen();
   });
+
+  it('says that the prediction moves while late', async () => {
+    await openCycleTab([buildCycle('2026-07-15')]);
+
+    expect(screen.getByText('moves on daily until you log it')).toBeOnTheScreen();
+  });
 });

@@ -39,11 +39,13 @@ export function JournalScreen({ navigation }) {
       {(hasEntries || accessLevel === 'free') && <MoodOverviewCard summary={moodSummary} />}
     </>
   );
+  const firstEntryHint =
+    accessLevel === 'lapsed' ? 'Writing one needs Pro.' : 'A mood alone is enough to begin.';
   const emptyState = (
     <EmptyState
       icon="book"
       title="No entries yet"
-      message="A mood alone is enough to begin. Over a few cycles, your entries show what repeats for you."
+      message={`${firstEntryHint} Over a few cycles, your entries show what repeats for you.`}
       action={{
         label: 'See Patterns',
         variant: 'secondary',

@@ -26,11 +26,12 @@ export function NextPeriodCard() {
       <Row isWrapping style={styles.dates}>
         <AppText variant="title">{formatShortDate(prediction.startDate)}</AppText>
         <AppText color="muted" style={styles.window}>
-          {prediction.isLate
-            ? describeLateWindow(prediction, today)
-            : describeLikelyWindow(prediction)}
+          {prediction.isLate ? 'moves on daily until you log it' : describeLikelyWindow(prediction)}
         </AppText>
       </Row>
+      {prediction.isLate && (
+        <AppText color="muted">{describeLateWindow(prediction, today)}.</AppText>
+      )}
       <AppText color="muted">{describeBasis(prediction)}</AppText>
       <PredictionDisclaimer />
     </Card>
