@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Row } from '../ui';
+
+const MIN_HEADING_WIDTH = 80;
 
 /** A label, an optional headline `figure` with its `unit`, a chart, then one `sentence`. */
 export function ChartCard({ label, figure, unit, trailing, sentence, children }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
-      <Row>
-        <View style={styles.heading}>
+      <Row isWrapping>
+        <View style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
           <AppText variant="overline" color="muted" role="heading">
             {label}
           </AppText>
@@ -28,6 +31,6 @@ export function ChartCard({ label, figure, unit, trailing, sentence, children })
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1 },
+  heading: { flexGrow: 1 },
   unit: { letterSpacing: 0 },
 });

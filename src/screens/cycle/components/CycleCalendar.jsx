@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { AppText, Card, Icon, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
+import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { createMarkingLookup } from '../../../domain/cycle/calendar';
 import { addMonths, getMonth, listMonthWeeks } from '../../../domain/dates';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
@@ -21,7 +22,7 @@ function Legend({ hasLateDays }) {
       {entries.map(([marking, { label, icon, color }]) => (
         <Row key={marking} gap="xs">
           <Icon name={icon} size={13} color={color} />
-          <AppText variant="small" color="muted">
+          <AppText variant="small" color="muted" maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}>
             {label}
           </AppText>
         </Row>

@@ -3,6 +3,7 @@ import { AppText, Card, Icon, Row } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/layout';
 import { getTint } from '../../../constants/palettes';
 import { PHASE_STYLES } from '../../../constants/phases';
+import { MAX_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '../../../domain/cycle/cycleLength';
 import { describePattern } from '../../../domain/patterns/patternText';
 import { MIN_RECURRENCE_COUNT } from '../../../domain/patterns/recurringPattern';
 import { usePalette } from '../../../hooks/usePalette';
@@ -63,7 +64,7 @@ function NoFindings({ cycleCount }) {
       <AppText variant="section">Too early to say</AppText>
       <CycleMarkers filledFlags={filledFlags} icon="checkmark" color="primary" />
       <AppText>
-        {`You have ${cycleCount} of the ${MIN_RECURRENCE_COUNT} cycles needed. A cycle counts once it has ended, if it lasted 21 to 45 days and has records in at least three phases.`}
+        {`You have ${cycleCount} of the ${MIN_RECURRENCE_COUNT} cycles needed. A cycle counts once it has ended, if it lasted ${MIN_CYCLE_LENGTH} to ${MAX_CYCLE_LENGTH} days and has records in at least three phases.`}
       </AppText>
     </>
   );

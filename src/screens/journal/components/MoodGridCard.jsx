@@ -9,12 +9,14 @@ import { PHASES } from '../../../domain/cycle/phase';
 import { formatShortDate } from '../../../domain/dateFormats';
 import { MAX_MOOD } from '../../../domain/journal/entry';
 import { describeMean, formatMean } from '../../../domain/patterns/patternText';
+import { useGraphicFontScale } from '../../../hooks/useGraphicFontScale';
 import { usePalette } from '../../../hooks/usePalette';
 import { EstimateFootnote } from './EstimateFootnote';
 import { SHORT_PHASE_LABELS } from './phaseLabels';
 
 // Above this opacity, the text of a cell loses contrast in the dark scheme.
 const MAX_CELL_OPACITY = 0.45;
+const ROW_LABEL_WIDTH = 40;
 
 function GridText(props) {
   return (
@@ -25,6 +27,11 @@ function GridText(props) {
       {...props}
     />
   );
+}
+
+function RowLabel(props) {
+  const width = ROW_LABEL_WIDTH * useGraphicFontScale();
+  return <GridText variant="small" color="muted" style={{ width }} {...props} />;
 }
 
 function MoodCell({ phase, mean, count, isOutlined }) {
@@ -54,9 +61,7 @@ function CycleGridRow({ cycle, pattern }) {
   const isMatch = pattern?.matchingStartDates.includes(cycle.startDate);
   return (
     <Row gap="xs">
-      <GridText variant="small" color="muted" style={styles.rowLabel}>
-        {formatShortDate(cycle.startDate)}
-      </GridText>
+      <RowLabel>{formatShortDate(cycle.startDate)}</RowLabel>
       {cycle.phases
         .filter(({ phase }) => PHASES.includes(phase))
         .map((cell) => (
@@ -83,9 +88,7 @@ export function MoodGridCard({ summary }) {
     >
       <View style={styles.grid}>
         <Row gap="xs" aria-hidden>
-          <GridText variant="small" color="muted" style={styles.rowLabel}>
-            From
-          </GridText>
+          <RowLabel>From</RowLabel>
           {PHASES.map((phase) => (
             <View key={phase} style={styles.column}>
               <Icon name={PHASE_STYLES[phase].icon} size={18} color={PHASE_STYLES[phase].color} />
@@ -106,7 +109,6 @@ export function MoodGridCard({ summary }) {
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.xs },
-  rowLabel: { width: 40 },
   column: { flex: 1, alignItems: 'center' },
   cell: {
     minHeight: 38,

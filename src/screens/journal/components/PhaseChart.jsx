@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
-import { AppText, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
 import { MAX_MOOD } from '../../../domain/journal/entry';
 import { describeMean, formatMean, formatSampleCount } from '../../../domain/patterns/patternText';
+import { useGraphicFontScale } from '../../../hooks/useGraphicFontScale';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { EstimateFootnote } from './EstimateFootnote';
 import { FULL_PHASE_LABELS, SHORT_PHASE_LABELS } from './phaseLabels';
@@ -32,7 +32,8 @@ function getAxisLabels(metric, { phase, count }, isNarrow) {
 export function PhaseChart({ summary }) {
   const { metric, phases, count } = summary;
   const [width, handleLayout] = useMeasuredWidth();
-  const isNarrow = width > 0 && width < estimateFullWidth(summary);
+  const fontScale = useGraphicFontScale();
+  const isNarrow = width > 0 && width < estimateFullWidth(summary) * fontScale;
   const bars = phases.map((phaseSummary) => ({
     value: phaseSummary.mean,
     color: PHASE_STYLES[phaseSummary.phase].color,
@@ -48,19 +49,11 @@ export function PhaseChart({ summary }) {
         height={count > 0 ? CHART_HEIGHT : EMPTY_CHART_HEIGHT}
         maxValue={metric === 'mood' ? MAX_MOOD : undefined}
       />
-      <Row isWrapping gap="md" style={styles.footnotes}>
-        {isNarrow && (
-          <AppText variant="small" color="muted" aria-hidden>
-            (Number of records)
-          </AppText>
-        )}
-        <EstimateFootnote />
-      </Row>
+      <EstimateFootnote prefix={isNarrow && '(Number of records) · '} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs, marginBottom: -spacing.sm },
-  footnotes: { justifyContent: 'flex-end' },
 });

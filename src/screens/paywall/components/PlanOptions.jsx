@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, flexBasis: 130 },
   skeletonText: { gap: spacing.sm },
 });
