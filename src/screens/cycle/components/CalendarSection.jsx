@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useBottomPadding } from '../../../components/ui/Screen';
 import { useToday } from '../../../hooks/useToday';
@@ -13,10 +13,7 @@ export function CalendarSection({ listRef }) {
   const visibleBottom = useWindowDimensions().height - useBottomPadding();
   const selectedDate = pickedDate ?? today;
 
-  useEffect(() => {
-    if (!pickedDate) {
-      return;
-    }
+  const scrollToCard = useEffectEvent(() => {
     cardRef.current.measureInWindow((_left, top, _width, height) => {
       const hiddenHeight = top + height - visibleBottom;
       if (hiddenHeight > 0) {
@@ -24,7 +21,13 @@ export function CalendarSection({ listRef }) {
         listRef.current.scrollToOffset({ offset, animated: true });
       }
     });
-  }, [pickedDate, visibleBottom, listRef]);
+  });
+
+  useEffect(() => {
+    if (pickedDate) {
+      scrollToCard();
+    }
+  }, [pickedDate]);
 
   return (
     <>
