@@ -11,24 +11,25 @@ import { Row } from './Row';
 const TONES = {
   info: { color: 'primary', icon: 'information-circle' },
   success: { color: 'success', icon: 'checkmark-circle' },
-  pro: { color: 'pro', icon: 'lock-closed' },
+  pro: { color: 'pro', tintColor: 'proGraphic', icon: 'lock-closed' },
   danger: { color: 'danger', icon: 'alert-circle' },
 };
 
 /** An inline notice. The optional `action` is `{ label, onPress }`. */
 export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message, action }) {
-  const { color } = TONES[tone];
-  const toneColor = usePalette()[color];
-  const colors = {
-    backgroundColor: applyOpacity(toneColor, 0.1),
-    borderColor: applyOpacity(toneColor, 0.2),
+  const palette = usePalette();
+  const { color, tintColor = color } = TONES[tone];
+  const tintStyle = {
+    backgroundColor: applyOpacity(palette[tintColor], 0.1),
+    borderColor: applyOpacity(palette[tintColor], 0.25),
   };
   useAnnouncement([title, message].filter(Boolean).join('. '), {
     isSilentOnMount: tone !== 'danger',
   });
 
   return (
-    <Row gap="md" style={[styles.banner, colors]}>
+    <Row gap="md" style={[styles.banner, { backgroundColor: palette.card }]}>
+      <View style={[StyleSheet.absoluteFill, styles.tint, tintStyle]} />
       <Icon name={icon} color={color} />
       <Row isWrapping style={styles.content}>
         <View accessible role="alert" style={styles.text}>
@@ -46,8 +47,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
-    borderWidth: 1,
   },
+  tint: { borderRadius: radii.button, borderWidth: 1 },
   content: { flex: 1, rowGap: 0 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.xs },
 });

@@ -13,7 +13,7 @@ export function SegmentedControl({ label, options, value, isDisabled = false, on
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.inset }]}
+      style={[styles.track, { backgroundColor: palette.inset, borderColor: palette.border }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -41,6 +41,7 @@ export function SegmentedControl({ label, options, value, isDisabled = false, on
 
 const styles = StyleSheet.create({
   track: {
+    borderWidth: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
