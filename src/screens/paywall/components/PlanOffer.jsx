@@ -111,8 +111,8 @@ export function PlanOffer({ hasBackButton, onDone }) {
       }
       footer={footer}
     >
-      <View style={styles.heading}>
-        {!requestNotice && <Logo size={68} />}
+      <View style={[styles.heading, requestNotice && styles.compactHeading]}>
+        <Logo size={requestNotice ? 36 : 68} />
         <AppText variant="figure" role="heading" align="center">
           Phasewell Pro
         </AppText>
@@ -129,4 +129,5 @@ export function PlanOffer({ hasBackButton, onDone }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   heading: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  compactHeading: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center' },
 });
