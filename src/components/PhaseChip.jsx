@@ -1,17 +1,7 @@
-import { PHASE_STYLES } from '../constants/phases';
+import { getPhaseTagStyle } from '../constants/phases';
 import { Tag } from './ui';
 
 /** Renders nothing for the null phase of a date before the first logged period. */
 export function PhaseChip({ phase, isLarge = false }) {
-  if (!phase) {
-    return null;
-  }
-  const { label, ...tagProps } = PHASE_STYLES[phase];
-  return (
-    <Tag
-      {...tagProps}
-      label={phase === 'ovulatory' ? `${label} (est.)` : label}
-      isLarge={isLarge}
-    />
-  );
+  return phase ? <Tag {...getPhaseTagStyle(phase)} isLarge={isLarge} /> : null;
 }

@@ -12,6 +12,12 @@ export const PHASE_STYLES = {
   late: { label: 'Late', icon: 'time', color: 'muted', textColor: 'muted' },
 };
 
+/** Returns the style of `phase` with a short label that marks the ovulatory phase as estimated. */
+export function getPhaseTagStyle(phase) {
+  const style = PHASE_STYLES[phase];
+  return phase === 'ovulatory' ? { ...style, label: `${style.label} (est.)` } : style;
+}
+
 /** Returns the name of `phase` for a screen reader. */
 export function getSpokenPhaseName(phase) {
   const { label } = PHASE_STYLES[phase];

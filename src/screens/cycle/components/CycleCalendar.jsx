@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
-import { AppText, Card, Icon, Row } from '../../../components/ui';
+import { Legend } from '../../../components/charts/Legend';
+import { Card } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
-import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { createMarkingLookup } from '../../../domain/cycle/calendar';
 import { addMonths, getMonth, listMonthWeeks } from '../../../domain/dates';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
@@ -12,24 +12,6 @@ import { CalendarWeek } from './CalendarWeek';
 
 // Enough for the third prediction of a 45-day cycle.
 const FUTURE_MONTH_COUNT = 5;
-
-function Legend({ hasLateDays }) {
-  const entries = Object.entries(MARKING_STYLES).filter(
-    ([marking]) => hasLateDays || marking !== 'late',
-  );
-  return (
-    <Row gap="md" isWrapping style={styles.legend}>
-      {entries.map(([marking, { label, icon, color }]) => (
-        <Row key={marking} gap="xs">
-          <Icon name={icon} size={13} color={color} />
-          <AppText variant="small" color="muted" maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}>
-            {label}
-          </AppText>
-        </Row>
-      ))}
-    </Row>
-  );
-}
 
 export function CycleCalendar({ selectedDate, onSelect }) {
   const { cycles, profile, today } = useCycleOverview();
@@ -41,6 +23,9 @@ export function CycleCalendar({ selectedDate, onSelect }) {
   const hasLateDays = listMonthWeeks(month)
     .flat()
     .some((date) => date && getMarking(date) === 'late');
+  const legendEntries = Object.values(MARKING_STYLES).filter(
+    (entry) => hasLateDays || entry !== MARKING_STYLES.late,
+  );
 
   return (
     <Card isHero style={styles.card}>
@@ -58,12 +43,11 @@ export function CycleCalendar({ selectedDate, onSelect }) {
           />
         )}
       />
-      <Legend hasLateDays={hasLateDays} />
+      <Legend entries={legendEntries} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingHorizontal: spacing.md, gap: spacing.sm },
-  legend: { justifyContent: 'center', rowGap: spacing.xs },
 });

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { ChartCard } from '../../../components/charts/ChartCard';
+import { Legend } from '../../../components/charts/Legend';
 import { TrendChart } from '../../../components/charts/TrendChart';
-import { PhaseChip } from '../../../components/PhaseChip';
-import { Row, SegmentedControl } from '../../../components/ui';
-import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
+import { SegmentedControl } from '../../../components/ui';
+import { getPhaseTagStyle, getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
 import { formatFullDate } from '../../../domain/dateFormats';
 import { addDays } from '../../../domain/dates';
 import { listTrendResults } from '../../../domain/workouts/progress';
@@ -66,11 +66,7 @@ export function ExerciseTrendCard({ entries, metric }) {
           selectedIndex={results.indexOf(selectedResult)}
           onSelect={(index) => setSelectedSetId(results[index].set.id)}
         />
-        <Row gap="xs" isWrapping aria-hidden>
-          {phases.map((phase) => (
-            <PhaseChip key={phase} phase={phase} />
-          ))}
-        </Row>
+        <Legend entries={phases.map(getPhaseTagStyle)} />
       </ChartCard>
     </>
   );
