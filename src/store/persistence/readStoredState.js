@@ -7,7 +7,7 @@ import {
   STORED_FIELDS,
 } from './storageFormat';
 
-export class StoredDataError extends Error {
+class StoredDataError extends Error {
   /** @param {'corrupt' | 'newerVersion'} kind */
   constructor(kind, message, corruptKeys = []) {
     super(message);

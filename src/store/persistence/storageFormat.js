@@ -9,6 +9,8 @@ export const isObject = (value) =>
 const isBoolean = (value) => typeof value === 'boolean';
 const isPositiveInteger = (value) => Number.isInteger(value) && value > 0;
 const isRecordList = (value) => Array.isArray(value) && value.every((record) => record?.id);
+const isBackupQueue = (value) =>
+  Array.isArray(value?.localDeletionIds) && Array.isArray(value.remoteDeletionIds);
 
 /**
  * The persisted fields of the store, in write order. A kill can interrupt the writes of one
@@ -20,7 +22,7 @@ export const STORED_FIELDS = {
   formatVersion: { initialValue: null, isValid: isPositiveInteger },
   cycleRevision: { initialValue: 0, isValid: isPositiveInteger },
   cycles: { initialValue: [], isValid: isRecordList },
-  backupQueue: { initialValue: null, isValid: isObject },
+  backupQueue: { initialValue: null, isValid: isBackupQueue },
   profile: { initialValue: DEFAULT_PROFILE, isValid: isObject },
   entitlement: { initialValue: null, isValid: isObject },
   isAppLockEnabled: { initialValue: false, isValid: isBoolean },
