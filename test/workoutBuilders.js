@@ -1,7 +1,7 @@
 import libraryExercises from '../src/data/exercises.json';
 import { toInstant } from '../src/domain/dates';
+import { findByName } from '../src/domain/lists';
 import { addRecords } from '../src/domain/monthlyRecords';
-import { findByName } from '../src/domain/workouts/lists';
 
 export const SQUAT = findByName(libraryExercises, 'Back squat');
 export const BENCH_PRESS = findByName(libraryExercises, 'Bench press');

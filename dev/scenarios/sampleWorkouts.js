@@ -1,6 +1,6 @@
 import libraryExercises from '../../src/data/exercises.json';
+import { findByName } from '../../src/domain/lists';
 import { addRecords } from '../../src/domain/monthlyRecords';
-import { findByName } from '../../src/domain/workouts/lists';
 
 const SKIP_PROBABILITY = 0.05;
 const NOTE_PROBABILITY = 0.15;

@@ -5,9 +5,11 @@ import moment from 'moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 /**
  * Returns `date` as a UTC moment, so that no daylight-saving change affects arithmetic on it.

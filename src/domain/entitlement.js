@@ -1,4 +1,6 @@
-const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+import { MS_PER_DAY } from './dates';
+
+const OFFLINE_GRACE_MS = 7 * MS_PER_DAY;
 
 export const PRODUCT_IDS = { monthly: 'phasewell.pro.monthly', yearly: 'phasewell.pro.yearly' };
 

@@ -19,7 +19,7 @@ export function parseDecimal(text) {
 }
 
 /** Parses an unsigned integer. Returns NaN for any other `text`. */
-export function parseInteger(text) {
+function parseInteger(text) {
   return INTEGER_PATTERN.test(text.trim()) ? Number(text) : NaN;
 }
 
@@ -58,4 +58,8 @@ export function calculateMean(values) {
 
 export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
+}
+
+export function isInRange(value, { min, max }) {
+  return value >= min && value <= max;
 }

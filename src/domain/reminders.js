@@ -1,6 +1,7 @@
-import { boolean, object, string } from 'yup';
+import { boolean, object } from 'yup';
 import { predictNextPeriod } from './cycle/prediction';
 import { addDays, toInstant, toLocalDate } from './dates';
+import { timeSchema } from './fieldSchemas';
 
 const PERIOD_REMINDER_LEAD_DAYS = 2;
 
@@ -22,9 +23,7 @@ export const JOURNAL_NOTIFICATION = {
 export const reminderSettingsSchema = object({
   remindersPeriod: boolean().required(),
   remindersJournal: boolean().required(),
-  reminderTime: string()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/)
-    .required(),
+  reminderTime: timeSchema,
 });
 
 /** `periodReminder` is a result of `planPeriodReminder`. */

@@ -1,10 +1,11 @@
+import { removeById } from '../lists';
 import { findOpenPeriod, getInitialEndDate, proposeEndDate, sortCycles } from './period';
 import { validatePeriod } from './periodValidation';
 
 /** Returns `cycles` with `cycle` added or replaced. Throws a RuleError if it is invalid. */
 export function upsertCycle({ cycles, cycle, today }) {
   validatePeriod({ cycle, cycles, today });
-  return sortCycles([...cycles.filter(({ id }) => id !== cycle.id), cycle]);
+  return sortCycles([...removeById(cycles, cycle.id), cycle]);
 }
 
 /** Returns the open period that a start on `startDate` would close, with its proposed end. */

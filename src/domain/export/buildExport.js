@@ -9,7 +9,7 @@ function listOldestFirst(collection) {
 }
 
 /** Returns the finished workouts, followed by the active one if it has a logged set. */
-function listWorkouts(state) {
+function listExportedWorkouts(state) {
   const { workouts, activeWorkout } = state;
   const records = listOldestFirst(workouts);
   if (activeWorkout) {
@@ -42,13 +42,13 @@ function listExportedExercises({ customExercises, routines }, workouts) {
   return [...customExercises, ...libraryExercises];
 }
 
-function omitUploadBookkeeping({ uploadedMetadata, isUploadRejected, ...photo }) {
+function omitInternalUploadFields({ uploadedMetadata, isUploadRejected, ...photo }) {
   return photo;
 }
 
 /** Returns the content of the export file. Fields are listed, so that no secret is included. */
 export function buildExport(state, now) {
-  const workouts = listWorkouts(state);
+  const workouts = listExportedWorkouts(state);
   return {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
@@ -61,6 +61,6 @@ export function buildExport(state, now) {
     workouts: workouts.map(addSessionIds),
     meals: listOldestFirst(state.meals),
     journalEntries: listOldestFirst(state.journalEntries),
-    photos: listOldestFirst(state.photos).map(omitUploadBookkeeping),
+    photos: listOldestFirst(state.photos).map(omitInternalUploadFields),
   };
 }

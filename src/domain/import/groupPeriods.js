@@ -1,26 +1,22 @@
 import {
   canBeOngoing,
+  countPeriodDays,
   getInitialEndDate,
+  getLastLoggedDate,
   getLatestEndDate,
   MAX_PERIOD_LENGTH,
   sortCycles,
 } from '../cycle/period';
-import { getLaterDate } from '../dates';
+import { countDaysBetween, getLaterDate } from '../dates';
 
 const MAX_UNLOGGED_DAY_COUNT = 2;
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Avoids moment, because it runs once per row. */
-function isWithinDays(earlierDate, laterDate, dayCount) {
-  return Date.parse(laterDate) - Date.parse(earlierDate) <= dayCount * DAY_MS;
-}
 
 function mergeRanges(ranges) {
   const periods = [];
   for (const { startDate, endDate } of sortCycles(ranges)) {
     const period = periods.at(-1);
-    const lastDate = period?.endDate ?? period?.startDate;
-    if (!period || !isWithinDays(lastDate, startDate, MAX_UNLOGGED_DAY_COUNT + 1)) {
+    const lastDate = period && getLastLoggedDate(period);
+    if (!period || countDaysBetween(lastDate, startDate) > MAX_UNLOGGED_DAY_COUNT + 1) {
       periods.push({ startDate, endDate });
     } else if (period.endDate !== null || endDate !== null) {
       period.endDate = getLaterDate(lastDate, endDate ?? startDate);
@@ -43,7 +39,7 @@ function resolveEndDate({ startDate, endDate }, periods, { today, profile, repor
     }
     return null;
   }
-  if (!isWithinDays(startDate, endDate, MAX_PERIOD_LENGTH - 1)) {
+  if (countPeriodDays(startDate, endDate) > MAX_PERIOD_LENGTH) {
     report.addItem('longPeriod', { value: `${startDate} to ${endDate}` });
     return getLatestEndDate(startDate);
   }

@@ -1,8 +1,8 @@
+import { MONTHS_PER_YEAR } from '../dates';
 import { createImportError } from './importErrors';
 import { getMonthNumber } from './monthNames';
 
 export const MIN_YEAR = 1970;
-const MONTHS_PER_YEAR = 12;
 
 const TIME_PATTERN = /(?:T|,?\s)(\d\d?):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s?([ap]m)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;

@@ -1,4 +1,4 @@
-import { parseDecimal } from '../numbers';
+import { isInRange, parseDecimal } from '../numbers';
 import { REPS_RANGE, WEIGHT_RANGE } from '../workouts/schemas';
 
 const UNITS_BY_LABEL = new Map([
@@ -15,10 +15,6 @@ function parseNumberCell(text) {
     return 0;
   }
   return AMBIGUOUS_COMMA_PATTERN.test(text) ? NaN : parseDecimal(text.replace(',', '.'));
-}
-
-function isInRange(value, { min, max }) {
-  return value >= min && value <= max;
 }
 
 /** Returns `kg` or `lb`, or null for any other `label`. */

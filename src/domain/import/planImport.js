@@ -1,6 +1,6 @@
+import { findByName } from '../lists';
 import { getRecordDate, listRecords } from '../monthlyRecords';
 import { resolveAlbumName } from '../photos/albums';
-import { findByName } from '../workouts/lists';
 import { createSkipReport } from './createSkipReport';
 import { planPeriods } from './planPeriods';
 

@@ -1,5 +1,6 @@
 import { array, object, string } from 'yup';
 import { MAX_CYCLE_NOTE_LENGTH } from '../cycle/period';
+import { timestampSchema } from '../fieldSchemas';
 import { journalEntrySchema } from '../journal/entry';
 import { mealSchema } from '../meals/meal';
 import { photoDetailsSchema } from '../photos/photo';
@@ -10,7 +11,6 @@ import {
   customExerciseSchema,
   routineSchema,
   setValuesSchema,
-  timestampSchema,
   workoutSchema,
 } from '../workouts/schemas';
 

@@ -1,7 +1,8 @@
 import { array, number, object, string } from 'yup';
-import { isValidDate } from '../dates';
+import { createOptionalTextSchema, createTextSchema, dateSchema } from '../fieldSchemas';
 import { listRecordsOn } from '../monthlyRecords';
 import { RuleError } from '../RuleError';
+import { validateRecordDate } from '../validateRecordDate';
 
 export const MOOD_LABELS = { 1: 'Awful', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' };
 export const MOODS = [1, 2, 3, 4, 5];
@@ -18,19 +19,14 @@ const MOOD_MESSAGE = 'Choose a mood to save this entry.';
 /** A journal entry without the `phase` and `updatedAt` that it is stamped with. */
 export const journalEntrySchema = object({
   id: string().max(64).required(),
-  date: string().required().test('date', 'Choose a valid date.', isValidDate),
+  date: dateSchema,
   mood: number().oneOf(MOODS, MOOD_MESSAGE).required(MOOD_MESSAGE),
   moodTags: array(string().trim().max(MAX_TAG_LENGTH).required())
     .max(MAX_TAG_COUNT, `Choose up to ${MAX_TAG_COUNT} tags.`)
     .default([]),
   promptId: string().max(64).nullable().default(null),
-  promptAnswer: string()
-    .trim()
-    .transform((answer) => answer || null)
-    .max(MAX_ANSWER_LENGTH, 'This answer is too long to save.')
-    .nullable()
-    .default(null),
-  text: string().trim().max(MAX_TEXT_LENGTH, 'This text is too long to save.').default(''),
+  promptAnswer: createOptionalTextSchema(MAX_ANSWER_LENGTH),
+  text: createTextSchema(MAX_TEXT_LENGTH).default(''),
 });
 
 export function findEntryOn(journalEntries, date) {
@@ -46,13 +42,16 @@ export function parseEntry(values) {
   }
 }
 
-/** Throws a RuleError unless `entry` may be saved on its date. A stored date is always valid. */
+/** Throws a RuleError unless `entry` may be saved on its date. */
 export function validateEntryDate({ entry, journalEntries, today }) {
   const storedEntry = findEntryOn(journalEntries, entry.date);
   if (storedEntry && storedEntry.id !== entry.id) {
     throw new RuleError('dateHasEntry', 'That day already has an entry. Choose another.', 'date');
   }
-  if (!storedEntry && entry.date > today) {
-    throw new RuleError('futureDate', 'An entry can’t be dated in the future.', 'date');
-  }
+  validateRecordDate({
+    subject: 'An entry',
+    date: entry.date,
+    storedDate: storedEntry?.date,
+    today,
+  });
 }

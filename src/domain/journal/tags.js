@@ -12,7 +12,7 @@ const PHYSICAL_TAGS = [
   'Tender breasts',
 ];
 const BUNDLED_TAGS = [...FEELING_TAGS, ...PHYSICAL_TAGS];
-const SUGGESTED_MONTH_COUNT = 6;
+const SUGGESTION_MONTH_COUNT = 6;
 
 const listMonthTags = memoizeByReference((entries) => [
   ...new Set(entries.flatMap(({ moodTags }) => moodTags)),
@@ -24,7 +24,7 @@ const listMonthTags = memoizeByReference((entries) => [
  */
 export function groupTagOptions(journalEntries, leadingTags) {
   const recentTags = listMonths(journalEntries)
-    .slice(0, SUGGESTED_MONTH_COUNT)
+    .slice(0, SUGGESTION_MONTH_COUNT)
     .flatMap((month) => listMonthTags(journalEntries[month]));
   const tags = [...new Set([...leadingTags, ...BUNDLED_TAGS, ...recentTags])];
   return {

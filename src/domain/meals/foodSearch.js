@@ -1,5 +1,6 @@
 import FOODS from '../../data/foods.json';
 import { memoizeByReference } from '../memoizeByReference';
+import { isInRange } from '../numbers';
 import { createNameSearch } from '../search';
 import { parseFoodQuery } from './foodQuery';
 import { roundGrams } from './macros';
@@ -10,7 +11,7 @@ import { createServing, SERVING_GRAMS_RANGE } from './servings';
 const getNameSearch = memoizeByReference(createNameSearch);
 
 /** The partial search finds chicken for "grilled chicken", which is not a bundled name. */
-function searchFoods(name) {
+function listMatchingFoods(name) {
   const searchNames = getNameSearch(FOODS);
   const foods = searchNames(name);
   return foods.length > 0 ? foods : searchNames(name, { isPartial: true });
@@ -18,8 +19,7 @@ function searchFoods(name) {
 
 function createMeasuredServing(food, amount) {
   const grams = convertToGrams(amount, food.portion);
-  const isValid =
-    grams !== null && grams >= SERVING_GRAMS_RANGE.min && grams <= SERVING_GRAMS_RANGE.max;
+  const isValid = grams !== null && isInRange(grams, SERVING_GRAMS_RANGE);
   return isValid ? { food, grams: roundGrams(grams) } : createServing(food);
 }
 
@@ -29,7 +29,7 @@ function createMeasuredServing(food, amount) {
  */
 export function searchServings(query) {
   const { name, amount } = parseFoodQuery(query);
-  return searchFoods(name).map((food) =>
+  return listMatchingFoods(name).map((food) =>
     amount ? createMeasuredServing(food, amount) : createServing(food),
   );
 }

@@ -1,13 +1,10 @@
 import { boolean, number, object, string } from 'yup';
-import { isValidDate } from '../dates';
+import { createTextSchema, dateSchema, timeSchema } from '../fieldSchemas';
 import { createNumberSchema } from '../numbers';
-import { RuleError } from '../RuleError';
 import { calculateCalories, MACRO_FIELDS } from './macros';
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'];
 export const MAX_MEAL_NAME_LENGTH = 80;
-
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 /** The grams of one macro in a meal. A blank field counts as 0. */
 export const macroGramsSchema = createNumberSchema({ min: 0, max: 500 }).transform(
@@ -30,23 +27,13 @@ function selectCaloriesSchema([caloriesOverridden, proteinG, carbsG, fatG], sche
  */
 export const mealSchema = object({
   id: string().required(),
-  date: string().test('date', 'Choose a date.', isValidDate),
-  time: string().required().matches(TIME_PATTERN, 'Choose a time.'),
+  date: dateSchema,
+  time: timeSchema,
   type: string().required().oneOf(MEAL_TYPES),
-  name: string()
-    .trim()
-    .required('Give this meal a name.')
-    .max(MAX_MEAL_NAME_LENGTH, `Use up to ${MAX_MEAL_NAME_LENGTH} characters.`),
+  name: createTextSchema(MAX_MEAL_NAME_LENGTH).required('Give this meal a name.'),
   proteinG: macroGramsSchema,
   carbsG: macroGramsSchema,
   fatG: macroGramsSchema,
   caloriesOverridden: boolean().default(false),
   calories: number().when(['caloriesOverridden', ...MACRO_FIELDS], selectCaloriesSchema),
 });
-
-/** Throws a RuleError for a future `date`, unless it is `storedDate`, as after westward travel. */
-export function validateMealDate({ date, storedDate, today }) {
-  if (date > today && date !== storedDate) {
-    throw new RuleError('futureDate', 'A meal can’t be dated in the future.', 'date');
-  }
-}

@@ -1,5 +1,5 @@
 import { MAX_CYCLE_LENGTH } from '../cycle/cycleLength';
-import { toEpochDay } from '../dates';
+import { countDaysBetween } from '../dates';
 import { groupByRecentCycle } from './recentCycles';
 import { rankByFrequency, summarizeSamples } from './statistics';
 
@@ -13,7 +13,7 @@ export function summarizeMoodByCycleDay(journalEntries, cycles) {
   const samplesByDayIndex = new Array(MIN_DAY_COUNT);
   for (const { startDate, records } of groupByRecentCycle(journalEntries, cycles)) {
     for (const { date, phase, mood } of records) {
-      const dayIndex = toEpochDay(date) - toEpochDay(startDate);
+      const dayIndex = countDaysBetween(startDate, date);
       if (dayIndex < MAX_CYCLE_LENGTH) {
         samplesByDayIndex[dayIndex] ??= [];
         samplesByDayIndex[dayIndex].push({ phase, value: mood });

@@ -1,9 +1,8 @@
-import { DAYS_PER_WEEK, toMoment } from '../dates';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR, toMoment } from '../dates';
 import { formatCount } from '../numbers';
 import { listViewablePhotos } from './photo';
 
 const MAX_MONTH_COUNT_IN_WEEKS = 2;
-const MONTHS_PER_YEAR = 12;
 
 export function hasSamePhase(first, second) {
   return first.phase !== null && first.phase === second.phase;

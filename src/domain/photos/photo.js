@@ -1,5 +1,5 @@
-import { object, string } from 'yup';
-import { isValidDate } from '../dates';
+import { object } from 'yup';
+import { createOptionalTextSchema, createTextSchema, dateSchema } from '../fieldSchemas';
 import { memoizeByReference } from '../memoizeByReference';
 import { listRecords } from '../monthlyRecords';
 import { INITIAL_UPLOAD_FIELDS } from './uploadState';
@@ -9,18 +9,11 @@ export const DEFAULT_ALBUMS = ['Front', 'Side', 'Back'];
 export const MAX_ALBUM_LENGTH = 40;
 export const MAX_PHOTO_NOTE_LENGTH = 500;
 
-/** The fields of a photo that the user enters. An empty note becomes null. */
+/** The fields of a photo that the user enters. */
 export const photoDetailsSchema = object({
-  takenAt: string().test('date', 'Choose a date.', isValidDate),
-  album: string()
-    .trim()
-    .required('Choose an album or name a new one.')
-    .max(MAX_ALBUM_LENGTH, `Use at most ${MAX_ALBUM_LENGTH} characters.`),
-  note: string()
-    .transform((note) => (typeof note === 'string' ? note.trim() || null : note))
-    .max(MAX_PHOTO_NOTE_LENGTH, `Use at most ${MAX_PHOTO_NOTE_LENGTH} characters.`)
-    .nullable()
-    .default(null),
+  takenAt: dateSchema,
+  album: createTextSchema(MAX_ALBUM_LENGTH).required('Choose an album or name a new one.'),
+  note: createOptionalTextSchema(MAX_PHOTO_NOTE_LENGTH),
 });
 
 export function buildLocalPath(photoId) {

@@ -1,9 +1,9 @@
-import { toLocalTime } from '../dates';
+import { MS_PER_MINUTE, toLocalTime } from '../dates';
 import { listLoggedSets } from './blocks';
 
 // The active workout is `{ id, name, note, date, startedAt, status, lastSetAt, blocks }`.
 
-const IDLE_THRESHOLD_MS = 60 * 60 * 1000;
+const IDLE_THRESHOLD_MS = 60 * MS_PER_MINUTE;
 
 /** Returns the name that the user typed, or else one from the time of day. */
 export function getActiveWorkoutName({ name, startedAt }) {

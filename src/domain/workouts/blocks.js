@@ -1,6 +1,6 @@
+import { updateById } from '../lists';
 import { getExercise } from './exercises';
 import { findPreviousSets } from './history';
-import { updateById } from './lists';
 import { createRow, fillRows, hasRowInput, isRowComplete, parseRow } from './rows';
 import { groupSets } from './workout';
 

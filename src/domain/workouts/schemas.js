@@ -1,5 +1,5 @@
 import { array, boolean, number, object, string } from 'yup';
-import { isValidDate } from '../dates';
+import { createTextSchema, dateSchema, timestampSchema } from '../fieldSchemas';
 import { createNumberSchema } from '../numbers';
 import { WEIGHT_UNITS } from '../profile';
 import { EQUIPMENT_LABELS, MUSCLE_GROUPS } from './exercises';
@@ -10,19 +10,9 @@ export const REPS_RANGE = { min: 1, max: 200 };
 export const WEIGHT_RANGE = { min: 0, max: 1000 };
 export const SET_COUNT_RANGE = { min: 1, max: 999 };
 
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT/;
-
 const idSchema = string().required();
-const nameSchema = string()
-  .trim()
-  .required('Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
-const noteSchema = string().trim().max(MAX_NOTE_LENGTH, `Use up to ${MAX_NOTE_LENGTH} characters.`);
-
-/** Converts an ISO timestamp to UTC with milliseconds, because timestamps are compared as strings. */
-export const timestampSchema = string()
-  .transform((text) => (TIMESTAMP_PATTERN.test(text) ? new Date(text).toJSON() : null))
-  .required('${path} must be an ISO timestamp');
+const nameSchema = createTextSchema(MAX_NAME_LENGTH).required('Enter a name.');
+const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 /** What the user enters for a set. `reps` and `weight` may be numbers or typed text. */
 export const setValuesSchema = object({
@@ -41,7 +31,7 @@ const setSchema = setValuesSchema.shape({
 export const workoutSchema = object({
   id: idSchema,
   name: nameSchema,
-  date: string().test('date', '${path} must be a YYYY-MM-DD date', isValidDate),
+  date: dateSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema.test(
     'order',

@@ -1,6 +1,4 @@
-import { toInstant, toLocalTime } from '../dates';
-
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE, toInstant, toLocalTime } from '../dates';
 
 /** Splits `sets` into `{ exerciseId, sets }` groups of consecutive sets of one exercise. */
 export function groupSets(sets) {
@@ -18,7 +16,7 @@ export function groupSets(sets) {
 /** Returns 0 only if the duration is unknown, as in some imported workouts. */
 export function getDurationMinutes({ startedAt, endedAt }) {
   const durationMs = Date.parse(endedAt) - Date.parse(startedAt);
-  return durationMs > 0 ? Math.max(1, Math.round(durationMs / MINUTE_MS)) : 0;
+  return durationMs > 0 ? Math.max(1, Math.round(durationMs / MS_PER_MINUTE)) : 0;
 }
 
 /** Applies the values of `workoutDetailsSchema`. An unchanged start or duration stays exact. */
@@ -28,7 +26,7 @@ export function applyWorkoutDetails(workout, { name, note, date, startTime, dura
   const durationMs =
     durationMinutes === getDurationMinutes(workout)
       ? Date.parse(workout.endedAt) - Date.parse(workout.startedAt)
-      : durationMinutes * MINUTE_MS;
+      : durationMinutes * MS_PER_MINUTE;
   return {
     ...workout,
     name,

@@ -38,7 +38,7 @@ export function formatSpokenMacros(macros) {
   );
 }
 
-export function formatGrams(grams) {
+function formatGrams(grams) {
   return `${formatNumber(grams, 1)}\u00a0g`;
 }
 

@@ -7,7 +7,7 @@ import { Card, FormField, ListGroup, TextField } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions } from '../../context/StoreContext';
-import { updateById } from '../../domain/workouts/lists';
+import { updateById } from '../../domain/lists';
 import { MAX_NAME_LENGTH, routineSchema } from '../../domain/workouts/schemas';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';

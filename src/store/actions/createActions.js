@@ -1,4 +1,6 @@
+import { createActiveWorkoutActions } from './activeWorkoutActions';
 import { createAppLockActions } from './appLockActions';
+import { createCustomExerciseActions } from './customExerciseActions';
 import { createCycleActions } from './cycleActions';
 import { createDeletionActions } from './deletionActions';
 import { createExportActions } from './exportActions';
@@ -8,6 +10,8 @@ import { createMealActions } from './mealActions';
 import { createPhotoActions } from './photoActions';
 import { createProfileActions } from './profileActions';
 import { createReminderActions } from './reminderActions';
+import { createRestTimerActions } from './restTimerActions';
+import { createRoutineActions } from './routineActions';
 import { createStorageActions } from './storageActions';
 import { createSubscriptionActions } from './subscriptionActions';
 import { createWorkoutActions } from './workoutActions';
@@ -23,7 +27,11 @@ export function createActions(context) {
     ...createAppLockActions(context),
     ...createSubscriptionActions(context),
     ...createCycleActions(context),
+    ...createActiveWorkoutActions(context),
+    ...createRestTimerActions(context),
     ...createWorkoutActions(context),
+    ...createRoutineActions(context),
+    ...createCustomExerciseActions(context),
     ...createMealActions(context),
     ...createJournalActions(context),
     ...photoActions,

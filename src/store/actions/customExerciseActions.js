@@ -1,11 +1,11 @@
+import { findByName, removeById, updateById, upsertById } from '../../domain/lists';
 import { RuleError } from '../../domain/RuleError';
 import { getExercise, listExercises } from '../../domain/workouts/exercises';
 import { isExerciseReferenced } from '../../domain/workouts/history';
-import { findByName, removeById, updateById, upsertById } from '../../domain/workouts/lists';
 import { customExerciseSchema } from '../../domain/workouts/schemas';
 import { assertProAccess } from '../access';
 
-function assertUniqueName({ id, name }, customExercises) {
+function validateUniqueName({ id, name }, customExercises) {
   const duplicate = findByName(removeById(listExercises(customExercises), id), name);
   if (duplicate && getExercise(customExercises, id).name !== name) {
     const message = duplicate.isArchived
@@ -22,7 +22,7 @@ export function createCustomExerciseActions(context) {
     assertProAccess(context);
     const { customExercises } = store.getState();
     const exercise = customExerciseSchema.validateSync(values);
-    assertUniqueName(exercise, customExercises);
+    validateUniqueName(exercise, customExercises);
     store.setState({ customExercises: upsertById(customExercises, exercise) });
   }
 

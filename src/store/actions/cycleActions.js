@@ -1,5 +1,6 @@
 import { findOpenPeriod } from '../../domain/cycle/period';
 import { addPeriodStart, upsertCycle } from '../../domain/cycle/periodLogging';
+import { removeById } from '../../domain/lists';
 import { RuleError } from '../../domain/RuleError';
 import { applyCycleUpdate } from '../phaseStamping';
 
@@ -28,7 +29,7 @@ export function createCycleActions({ store, services }) {
   }
 
   function deleteCycle(cycleId) {
-    applyCycleUpdate(store, { cycles: store.getState().cycles.filter(({ id }) => id !== cycleId) });
+    applyCycleUpdate(store, { cycles: removeById(store.getState().cycles, cycleId) });
   }
 
   return { saveCycle, startPeriod, endPeriod, deleteCycle };

@@ -1,6 +1,6 @@
 import { buildExport } from '../../domain/export/buildExport';
 import { RuleError } from '../../domain/RuleError';
-import { waitForPaint } from '../progress';
+import { waitForPaint } from '../progressReporting';
 
 export function createExportActions({ store, services }, { reportCrash }) {
   function serializeExport(state) {

@@ -11,7 +11,7 @@ import { RuleError } from '../../domain/RuleError';
 import { assertProAccess } from '../access';
 import { MONTHLY_FIELD_NAMES } from '../persistence/storageFormat';
 import { restampCollections } from '../phaseStamping';
-import { createProgressReporter, flushWithProgress, waitForPaint } from '../progress';
+import { createProgressReporter, flushWithProgress, waitForPaint } from '../progressReporting';
 
 const MAX_FILE_MEGABYTES = 50;
 const BYTES_PER_MEGABYTE = 1_000_000;

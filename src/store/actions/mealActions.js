@@ -1,5 +1,6 @@
-import { mealSchema, validateMealDate } from '../../domain/meals/meal';
+import { mealSchema } from '../../domain/meals/meal';
 import { removeRecord, saveRecord } from '../../domain/monthlyRecords';
+import { validateRecordDate } from '../../domain/validateRecordDate';
 import { assertProAccess } from '../access';
 import { stampRecord } from '../phaseStamping';
 
@@ -11,7 +12,7 @@ export function createMealActions(context) {
     assertProAccess(context);
     const { meals, today } = store.getState();
     const meal = mealSchema.validateSync(values, { stripUnknown: true });
-    validateMealDate({ date: meal.date, storedDate: storedMeal?.date, today });
+    validateRecordDate({ subject: 'A meal', date: meal.date, storedDate: storedMeal?.date, today });
     store.setState({ meals: saveRecord(meals, stampRecord(context, meal), storedMeal) });
   }
 

@@ -2,6 +2,7 @@ import { findRecord, listRecordsOn, removeRecord, saveRecord } from '../../domai
 import { resolveAlbumName } from '../../domain/photos/albums';
 import { buildLocalPath, createPhoto, photoDetailsSchema } from '../../domain/photos/photo';
 import { RuleError } from '../../domain/RuleError';
+import { validateRecordDate } from '../../domain/validateRecordDate';
 import { assertProAccess } from '../access';
 import { mergeBackupQueue, removeQueuedId, selectBackupQueue } from '../backup/backupState';
 import { stampRecord } from '../phaseStamping';
@@ -12,9 +13,13 @@ export function createPhotoRecordActions(context) {
   function validateDetails(details, storedPhoto) {
     const { photos, today } = store.getState();
     const { takenAt, album, note } = photoDetailsSchema.validateSync(details);
-    if (takenAt > today && takenAt !== storedPhoto?.takenAt) {
-      throw new RuleError('futureDate', 'A photo can’t be dated in the future.', 'takenAt');
-    }
+    validateRecordDate({
+      subject: 'A photo',
+      date: takenAt,
+      storedDate: storedPhoto?.takenAt,
+      today,
+      field: 'takenAt',
+    });
     return { takenAt, album: resolveAlbumName(photos, album), note };
   }
 

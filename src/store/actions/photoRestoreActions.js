@@ -1,9 +1,10 @@
 import { parseRecoveryCode } from '../../domain/photos/recoveryCode';
 import { RuleError } from '../../domain/RuleError';
 import { openBackup } from '../../services/backup/openBackup';
-import { assertBackupAvailable, requireStoredState } from '../backup/backupState';
+import { assertBackupAvailable } from '../backup/backupState';
 import { isPhotoOnPhone } from '../backup/restorePhoto';
 import { listRestorablePhotos, runRestore } from '../backup/runRestore';
+import { requireStoredState } from '../requireStoredState';
 
 function throwUnreachableError() {
   const message = 'We couldn’t reach your backup. Check your connection and try again.';

@@ -1,5 +1,5 @@
+import { findByName, removeById, upsertById } from '../../domain/lists';
 import { RuleError } from '../../domain/RuleError';
-import { findByName, removeById, upsertById } from '../../domain/workouts/lists';
 import { routineSchema } from '../../domain/workouts/schemas';
 import { assertProAccess } from '../access';
 

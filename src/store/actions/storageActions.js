@@ -1,7 +1,7 @@
-import { requireStoredState } from '../backup/backupState';
 import { getClockState } from '../clockState';
 import { buildRawExport, listMalformedKeys, quarantineKeys } from '../persistence/recovery';
 import { repairStoredState } from '../persistence/repairStoredState';
+import { requireStoredState } from '../requireStoredState';
 
 export function createStorageActions({ store, services, storage }) {
   const { clock, exportFiles, keyValueStorage } = services;

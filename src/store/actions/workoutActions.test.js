@@ -45,7 +45,7 @@ describe('a finished workout', () => {
     const { actions } = await createProStore();
 
     expect(() => actions.saveWorkout({ ...WORKOUT, date: '2027-01-10' })).toThrow(
-      'A workout can’t be in the future.',
+      'A workout can’t be dated in the future.',
     );
   });
 

@@ -49,13 +49,6 @@ export function transformPhoto(store, photoId, transform) {
   }
 }
 
-/** Precedes every irreversible step. Throws a RuleError unless the store's state is on disk. */
-export async function requireStoredState(storage) {
-  if (!(await storage.flushWrites())) {
-    throw new RuleError('writeFailed', 'Free up some space on your phone, then try again.');
-  }
-}
-
 export function assertBackupAvailable({ backupApi }) {
   if (!backupApi) {
     throw new RuleError('backupUnavailable', 'Photo backup isn’t available in this version.');

@@ -2,12 +2,8 @@ import { listRecords } from '../../domain/monthlyRecords';
 import { encodeHex, RECOVERY_CODE_BYTE_COUNT } from '../../domain/photos/recoveryCode';
 import { resetUploadFields } from '../../domain/photos/uploadState';
 import { deriveToken } from '../../services/backup/openBackup';
-import {
-  mergeBackupQueue,
-  requireStoredState,
-  selectBackupQueue,
-  transformPhotos,
-} from './backupState';
+import { requireStoredState } from '../requireStoredState';
+import { mergeBackupQueue, selectBackupQueue, transformPhotos } from './backupState';
 
 export const SECRETS_KEY = 'phasewell.backupSecrets';
 

@@ -6,13 +6,8 @@ import {
   resetUploadFields,
 } from '../../domain/photos/uploadState';
 import { openBackup } from '../../services/backup/openBackup';
-import {
-  removeQueuedId,
-  requireStoredState,
-  selectBackupQueue,
-  transformPhoto,
-  transformPhotos,
-} from './backupState';
+import { requireStoredState } from '../requireStoredState';
+import { removeQueuedId, selectBackupQueue, transformPhoto, transformPhotos } from './backupState';
 
 async function openOwnBackup({ services, secrets }) {
   return openBackup(services, await secrets.ensureRecoveryCode());

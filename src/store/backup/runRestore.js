@@ -1,4 +1,5 @@
-import { requireStoredState, selectBackupQueue } from './backupState';
+import { requireStoredState } from '../requireStoredState';
+import { selectBackupQueue } from './backupState';
 import { restorePhoto } from './restorePhoto';
 
 /**

@@ -13,7 +13,7 @@ import { combineSubscriptions, subscribeToFields, subscribeToForeground } from '
  */
 export function startReminderMonitor({ store, actions, services }) {
   const { clock, notifications } = services;
-  let pendingSync = Promise.resolve();
+  let lastSync = Promise.resolve();
 
   function syncPeriodNotification() {
     const { periodReminder } = store.getState();
@@ -36,7 +36,7 @@ export function startReminderMonitor({ store, actions, services }) {
   function syncReminders() {
     actions.updatePeriodReminder();
     // Serialized, so that a slow call cannot undo a later one. The next sync repeats a failed call.
-    pendingSync = pendingSync.then(() =>
+    lastSync = lastSync.then(() =>
       Promise.allSettled([syncPeriodNotification(), syncJournalNotification()]),
     );
   }

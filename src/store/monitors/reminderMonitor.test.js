@@ -186,7 +186,7 @@ describe('both reminders', () => {
   it('reject an invalid reminderTime', async () => {
     const { actions } = await createMonitoredStore();
 
-    expect(() => actions.saveReminderSettings({ reminderTime: '24:00' })).toThrow('reminderTime');
+    expect(() => actions.saveReminderSettings({ reminderTime: '24:00' })).toThrow('Choose a time.');
   });
 
   it.each([PERIOD_STATE, JOURNAL_STATE])('mention no period or phase (%#)', async (state) => {

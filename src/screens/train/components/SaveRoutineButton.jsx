@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
-import { findByName } from '../../../domain/workouts/lists';
+import { findByName } from '../../../domain/lists';
 import { buildTemplate, hasSameExercises } from '../../../domain/workouts/routines';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 

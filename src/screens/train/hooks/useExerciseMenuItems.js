@@ -1,5 +1,5 @@
 import { useSnackbar } from '../../../context/SnackbarContext';
-import { insertAt, removeById } from '../../../domain/workouts/lists';
+import { insertAt, removeById } from '../../../domain/lists';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from './useExercise';
 
