@@ -19,6 +19,16 @@ export function formatLongDate(date) {
   return toMoment(date).format('dddd, D MMMM');
 }
 
+/** "Sat 9" */
+export function formatDayOfMonth(date) {
+  return toMoment(date).format('ddd D');
+}
+
+/** "S" */
+export function formatWeekdayInitial(date) {
+  return toMoment(date).format('dd')[0];
+}
+
 /** "January 2027" */
 export function formatMonth(month) {
   return toMoment(`${month}-01`).format('MMMM YYYY');

@@ -2,6 +2,8 @@ import { useCallback } from 'react';
 import { useSnackbar } from '../context/SnackbarContext';
 import { RuleError } from '../domain/RuleError';
 
+export const UNEXPECTED_ERROR_MESSAGE = 'That didn’t work. Please try again.';
+
 /**
  * Returns `runAction(action, setError)`, which resolves to whether `action` succeeded and shows
  * the user why it did not. An uncaught error in an event handler would close a release build.
@@ -17,7 +19,7 @@ export function useActionRunner() {
         return true;
       } catch (error) {
         if (!(error instanceof RuleError)) {
-          showSnackbar({ message: 'That didn’t work. Please try again.' });
+          showSnackbar({ message: UNEXPECTED_ERROR_MESSAGE });
         } else if (error.field && setError) {
           setError(error.field, { message: error.message });
         } else {

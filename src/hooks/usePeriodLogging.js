@@ -1,6 +1,5 @@
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
-import { useSnackbar } from '../context/SnackbarContext';
 import { useActions } from '../context/StoreContext';
 import { getLastLoggedDate, getLatestEndDate, proposeEndDate } from '../domain/cycle/period';
 import { addPeriodStart, proposePeriodClosure } from '../domain/cycle/periodLogging';
@@ -9,6 +8,7 @@ import { addDays, getEarlierDate } from '../domain/dates';
 import { useActionRunner } from './useActionRunner';
 import { useCycleOverview } from './useCycleOverview';
 import { useShortCycleConfirmation } from './useShortCycleConfirmation';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 const END_PICKER_TITLE = 'Last day of your period';
 
@@ -41,18 +41,18 @@ export function usePeriodLogging() {
   const { haptics } = useServices();
   const actions = useActions();
   const dialogs = useDialogs();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const runAction = useActionRunner();
   const confirmShortCycle = useShortCycleConfirmation();
 
   function reportSaved({ startDate, endDate }, undoChange) {
     haptics.playSuccess();
-    showSnackbar({
-      message: endDate
+    offerUndo(
+      endDate
         ? `Period logged for ${formatDateRange(startDate, endDate)}.`
         : `Period started on ${formatShortDate(startDate)}.`,
-      action: { label: 'Undo', onPress: () => runAction(undoChange) },
-    });
+      undoChange,
+    );
   }
 
   async function logStart(startDate) {

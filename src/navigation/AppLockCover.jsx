@@ -4,17 +4,16 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Logo } from '../components/Logo';
 import { AppText, Button, Screen } from '../components/ui';
 import { spacing } from '../constants/layout';
-import { useServices } from '../context/ServicesContext';
 import { useActions } from '../context/StoreContext';
+import { useBackButton } from '../hooks/useBackButton';
 
 function ignoreBackPress() {}
 
 /** Hides the app. Unless `isLocked`, it shows only the logo, as in the app switcher. */
 export function AppLockCover({ isLocked }) {
-  const { backButton } = useServices();
   const { unlockApp } = useActions();
 
-  useEffect(() => backButton.subscribe(ignoreBackPress), [backButton]);
+  useBackButton(ignoreBackPress);
 
   // Repeated on locking, because the system can restore the keyboard when the app returns.
   useEffect(() => {

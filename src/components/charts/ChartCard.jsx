@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, Row } from '../ui';
+import { AppText, Card, OverlineHeading, Row } from '../ui';
 
 const MIN_HEADING_WIDTH = 80;
 
@@ -10,9 +10,7 @@ export function ChartCard({ label, figure, unit, trailing, sentence, children })
     <Card>
       <Row isWrapping>
         <View style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
-          <AppText variant="overline" color="muted" role="heading">
-            {label}
-          </AppText>
+          <OverlineHeading>{label}</OverlineHeading>
           {figure && (
             <AppText variant="figure">
               {figure}

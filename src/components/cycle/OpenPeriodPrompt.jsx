@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { canBeOngoing, isPastTypicalEnd, proposeEndDate } from '../../domain/cycle/period';
 import { formatShortDate } from '../../domain/dateFormats';
 import { useCycleOverview } from '../../hooks/useCycleOverview';
 import { usePeriodLogging } from '../../hooks/usePeriodLogging';
-import { AppText, Button, Card, IconTile, Row } from '../ui';
+import { Button, CaptionedHeading, Card, IconTile, Row } from '../ui';
 
 function describePrompt({ startDate, profile, today }) {
   if (canBeOngoing(startDate, today)) {
@@ -36,14 +36,7 @@ export function OpenPeriodPrompt() {
     <Card>
       <Row gap="md">
         <IconTile icon="water" color="menstrual" />
-        <View style={styles.text}>
-          <AppText variant="row" role="heading">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {message}
-          </AppText>
-        </View>
+        <CaptionedHeading title={title} caption={message} style={styles.text} />
       </Row>
       <Row isWrapping>
         <Button

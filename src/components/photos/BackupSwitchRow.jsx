@@ -31,7 +31,7 @@ export function BackupSwitchRow() {
   const { backupApi } = useServices();
   const { enablePhotoBackup, disablePhotoBackup } = useActions();
   const { requestChoice, requestConfirmation } = useDialogs();
-  const isBackupOn = useAppStore((state) => state.profile.photoBackup);
+  const isBackupEnabled = useAppStore((state) => state.profile.photoBackup);
   const summary = useAppStore(describeBackup);
   const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
@@ -58,7 +58,7 @@ export function BackupSwitchRow() {
       iconColor="follicular"
       title="Photo backup"
       subtitle={backupApi ? summary : 'Unavailable in this version'}
-      value={isBackupOn}
+      value={isBackupEnabled}
       isDisabled={!backupApi}
       onChange={(isOn) => runAction(isOn ? requestEnable : requestDisable)}
     />

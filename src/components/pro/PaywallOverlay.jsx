@@ -3,8 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { PRO_FEATURES } from '../../constants/proFeatures';
 import { usePalette } from '../../hooks/usePalette';
-import { AppText, Button, Card, IconTile, Tag } from '../ui';
-import { useBottomPadding } from '../ui/Screen';
+import { AppText, Button, Card, IconTile, Tag, useBottomPadding } from '../ui';
 
 export function PaywallOverlay({ feature }) {
   const navigation = useNavigation();

@@ -1,14 +1,9 @@
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
-import { Button, StackHeader } from '../ui';
+import { EditorHeader } from '../ui';
 
-/** The `StackHeader` of a Pro record's form. Save is disabled without Pro. */
-export function ProEditorHeader({ onSave, ...props }) {
+/** The header of a Pro record's form. */
+export function ProEditorHeader(props) {
   const isReadOnly = useIsReadOnly();
-  return (
-    <StackHeader
-      backButton="close"
-      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={onSave} />}
-      {...props}
-    />
-  );
+
+  return <EditorHeader isSaveDisabled={isReadOnly} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { getTint } from '../../constants/palettes';
 import { usePalette } from '../../hooks/usePalette';
@@ -26,21 +26,6 @@ export function Chip({ label, icon, isSelected, ...props }) {
   );
 }
 
-/** One line of chips that scrolls from edge to edge of a screen or a card. */
-export function ChipScroller({ children }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, maxWidth: 256, justifyContent: 'center' },
   chip: {
@@ -53,6 +38,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  scrollerContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

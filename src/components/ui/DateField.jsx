@@ -33,17 +33,15 @@ function PickerField({ label, text, icon, pickValue, onChange, error, hint, isDi
 }
 
 /** Picks a `YYYY-MM-DD` date up to `today`. While `value` is null it shows `placeholder`. */
-export function DateField({ value, today, minimumDate, placeholder = 'Choose', ...props }) {
+export function DateField({ value, today, placeholder = 'Choose', ...props }) {
   const { pickDate } = useDialogs();
-  const initialDate = value ?? getLaterDate(today, minimumDate ?? today);
+  const initialDate = value ?? today;
   const maximumDate = getLaterDate(today, initialDate);
   return (
     <PickerField
       icon="calendar-outline"
       text={value ? formatRelativeDate(value, today) : placeholder}
-      pickValue={() =>
-        pickDate({ title: props.label, value: initialDate, minimumDate, maximumDate })
-      }
+      pickValue={() => pickDate({ title: props.label, value: initialDate, maximumDate })}
       {...props}
     />
   );

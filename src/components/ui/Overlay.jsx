@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useServices } from '../../context/ServicesContext';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
+import { useBackButton } from '../../hooks/useBackButton';
 import { usePalette } from '../../hooks/usePalette';
 import { Portal } from './Portal';
 
@@ -25,10 +25,7 @@ function Scrim({ onPress }) {
 
 /** Covers the app while mounted. A tap outside `children`, or Android's back, calls `onClose`. */
 export function Overlay({ onClose, style, children }) {
-  const { backButton } = useServices();
-  const handleBackPress = useEffectEvent(onClose);
-
-  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
+  useBackButton(onClose);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -38,19 +38,19 @@ export function resetUploadFields(photo) {
   return photo.remoteId ? { ...photo, ...INITIAL_UPLOAD_FIELDS } : photo;
 }
 
-function deriveUploadState(photo, isBackupOn) {
+function deriveUploadState(photo, isBackupEnabled) {
   if (photo.uploadState === 'uploaded' && photo.uploadedMetadata === serializeMetadata(photo)) {
     return 'uploaded';
   }
-  if (!isBackupOn || !photo.localPath) {
+  if (!isBackupEnabled || !photo.localPath) {
     return 'none';
   }
   return photo.uploadState === 'failed' ? 'failed' : 'pending';
 }
 
-function createMonthReconciler(isBackupOn) {
+function createMonthReconciler(isBackupEnabled) {
   function reconcilePhoto(photo) {
-    const uploadState = deriveUploadState(photo, isBackupOn);
+    const uploadState = deriveUploadState(photo, isBackupEnabled);
     return uploadState === photo.uploadState ? photo : { ...photo, uploadState };
   }
   return memoizeByReference((photos) =>
@@ -65,8 +65,8 @@ const reconcileMonthWithoutBackup = createMonthReconciler(false);
  * Queues each photo whose current version the server lacks, or unqueues it while backup is off.
  * Returns the same collection if nothing changes.
  */
-export function reconcileUploadStates(photos, isBackupOn) {
-  const reconcileMonth = isBackupOn ? reconcileMonthWithBackup : reconcileMonthWithoutBackup;
+export function reconcileUploadStates(photos, isBackupEnabled) {
+  const reconcileMonth = isBackupEnabled ? reconcileMonthWithBackup : reconcileMonthWithoutBackup;
   const changedMonths = Object.fromEntries(
     listMonths(photos)
       .map((month) => [month, reconcileMonth(photos[month])])

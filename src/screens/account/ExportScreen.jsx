@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { PROFILE_ITEM, RecordCountList } from '../../components/data/RecordCountList';
+import { PROFILE_ITEM, RecordCountList } from '../../components/recordCounts/RecordCountList';
 import {
   AppText,
   Button,
   Card,
   ListGroup,
   ListRow,
+  OverlineHeading,
   Screen,
   StackHeader,
 } from '../../components/ui';
@@ -38,9 +39,7 @@ export function ExportScreen({ navigation }) {
         phone.
       </AppText>
       <Card>
-        <AppText variant="overline" color="muted" role="heading">
-          In the file
-        </AppText>
+        <OverlineHeading>In the file</OverlineHeading>
         <RecordCountList counts={counts} extraItems={[PROFILE_ITEM]} />
       </Card>
       <ListGroup>

@@ -1,17 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MACRO_STYLES } from '../../components/meals/macroStyles';
 import {
   AppText,
-  Button,
   Card,
   ColumnRow,
+  EditorHeader,
   FormField,
   NumberField,
+  OverlineHeading,
   Row,
   Screen,
   SegmentedControl,
-  StackHeader,
   Stepper,
 } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
@@ -35,17 +36,13 @@ const LENGTH_FIELDS = [
     ...PERIOD_LENGTH_RANGE,
   },
 ];
-const GRAM_FIELDS = [
-  { name: 'proteinTarget', label: 'Protein', nextName: 'carbsTarget' },
-  { name: 'carbsTarget', label: 'Carbs', nextName: 'fatTarget' },
-  { name: 'fatTarget', label: 'Fat' },
-];
+
 const WEIGHT_UNIT_OPTIONS = [
   { value: 'kg', label: 'Kilograms' },
   { value: 'lb', label: 'Pounds' },
 ];
 
-function toFormValues(profile) {
+function buildDefaultValues(profile) {
   return {
     avgCycleLength: profile.avgCycleLength,
     avgPeriodLength: profile.avgPeriodLength,
@@ -60,9 +57,7 @@ function toFormValues(profile) {
 function SettingsCard({ title, hint, children }) {
   return (
     <Card>
-      <AppText variant="overline" color="muted" role="heading">
-        {title}
-      </AppText>
+      <OverlineHeading>{title}</OverlineHeading>
       {children}
       <AppText variant="caption" color="muted">
         {hint}
@@ -78,28 +73,21 @@ export function ProfileScreen() {
   const { fontScale } = useWindowDimensions();
   const runAction = useActionRunner();
   const form = useForm({
-    defaultValues: toFormValues(profile),
+    defaultValues: buildDefaultValues(profile),
     resolver: yupResolver(profileSettingsSchema),
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
-  function saveSettings(settings) {
+  function submitSettings(settings) {
     saveProfileSettings(settings);
     haptics.playSuccess();
     leaveScreen();
   }
 
-  const handleSave = form.handleSubmit((settings) => runAction(() => saveSettings(settings)));
+  const handleSave = form.handleSubmit((settings) => runAction(() => submitSettings(settings)));
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title="Profile"
-          action={<Button label="Save" isCompact onPress={handleSave} />}
-        />
-      }
-    >
+    <Screen header={<EditorHeader title="Profile" backButton="back" onSave={handleSave} />}>
       <SettingsCard
         title="Daily targets"
         hint="These are starting values. Change them to suit you."
@@ -114,14 +102,16 @@ export function ProfileScreen() {
           isInteger
         />
         <ColumnRow minColumnWidth={72}>
-          {GRAM_FIELDS.map((field) => (
+          {MACRO_STYLES.map(({ targetField, label }, index) => (
             <FormField
-              key={field.name}
+              key={targetField}
               form={form}
+              name={targetField}
+              nextName={MACRO_STYLES[index + 1]?.targetField}
               component={NumberField}
+              label={label}
               unit="g"
               isInteger
-              {...field}
             />
           ))}
         </ColumnRow>

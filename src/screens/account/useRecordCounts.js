@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { countRecordsByKind } from '../../components/data/recordKinds';
+import { countRecordsByKind } from '../../components/recordCounts/recordKinds';
 import { useAppStore } from '../../context/StoreContext';
 import { listLoggedSets } from '../../domain/workouts/blocks';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, Card, FormField, Screen, StackHeader, TextField } from '../../components/ui';
+import { Button, Card, EditorHeader, FormField, Screen, TextField } from '../../components/ui';
 import { useDialogs } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useActions } from '../../context/StoreContext';
@@ -60,11 +60,7 @@ export function CycleEditorScreen({ route }) {
     runAction(() => submitCycle(values), form.setError),
   );
   const header = (
-    <StackHeader
-      title={cycleId ? 'Edit period' : 'Add period'}
-      backButton="close"
-      action={<Button label="Save" isCompact onPress={handleSave} />}
-    />
+    <EditorHeader title={cycleId ? 'Edit period' : 'Add period'} onSave={handleSave} />
   );
 
   return (

@@ -40,9 +40,9 @@ function describeRestore({ photoRestore, hasPreviousBackup }) {
 /** Open at every access level, because turning backup off and restoring are. */
 export function PhotoBackupScreen({ navigation }) {
   const { backupApi } = useServices();
-  const isBackupOn = useAppStore((state) => state.profile.photoBackup);
+  const isBackupEnabled = useAppStore((state) => state.profile.photoBackup);
   const restoreSummary = useAppStore(describeRestore);
-  const isProRequired = useIsReadOnly() && !isBackupOn;
+  const isProRequired = useIsReadOnly() && !isBackupEnabled;
   const header = <StackHeader title="Backup details" />;
   useBackupVerification();
 
@@ -74,9 +74,9 @@ export function PhotoBackupScreen({ navigation }) {
         />
       </ListGroup>
       <FailedUploadsBanner />
-      {isBackupOn && <BackupProgressCard />}
+      {isBackupEnabled && <BackupProgressCard />}
       <RecoveryCodeCard />
-      {!isBackupOn && <DeleteCopiesButton />}
+      {!isBackupEnabled && <DeleteCopiesButton />}
       <SectionTitle title="What backup sends" />
       <ListGroup>
         {PRIVACY_ROWS.map((row) => (

@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Button, Card, DateField, FormField, StackHeader, TextField } from '../../components/ui';
+import { Card, DateField, FormField, TextField } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
@@ -10,7 +11,6 @@ import { formatFullDate } from '../../domain/dateFormats';
 import { getEarlierDate } from '../../domain/dates';
 import { findRecord } from '../../domain/monthlyRecords';
 import { MAX_PHOTO_NOTE_LENGTH, photoDetailsSchema } from '../../domain/photos/photo';
-import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../hooks/useToday';
@@ -24,7 +24,6 @@ export function PhotoEditorScreen({ route }) {
   const { addPhoto, editPhoto } = useActions();
   const storedPhoto = useAppStore((state) => photoId && findRecord(state.photos, photoId));
   const today = useToday();
-  const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
   const showSnackbar = useSnackbar();
 
@@ -51,7 +50,7 @@ export function PhotoEditorScreen({ route }) {
     [draftUri, photoFiles],
   );
 
-  async function savePhoto(values) {
+  async function submitPhoto(values) {
     if (draftUri) {
       await addPhoto({ ...values, draftUri });
       // The new tile can be off screen, or hidden by a filter.
@@ -64,21 +63,12 @@ export function PhotoEditorScreen({ route }) {
   }
 
   const handleSave = form.handleSubmit((values) =>
-    runAction(() => savePhoto(values), form.setError),
+    runAction(() => submitPhoto(values), form.setError),
   );
-  const saveButton = <Button label="Save" isCompact isDisabled={isReadOnly} onPress={handleSave} />;
+  const title = draftUri ? 'New photo' : 'Edit photo';
 
   return (
-    <ProScreen
-      feature="gallery"
-      header={
-        <StackHeader
-          title={draftUri ? 'New photo' : 'Edit photo'}
-          backButton="close"
-          action={saveButton}
-        />
-      }
-    >
+    <ProScreen feature="gallery" header={<ProEditorHeader title={title} onSave={handleSave} />}>
       {(draftUri ?? initialPhoto.localPath) && (
         <PhotoFrame heightFraction={0.28} localPath={initialPhoto.localPath} draftUri={draftUri} />
       )}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useActions } from '../../context/StoreContext';
 import { RuleError } from '../../domain/RuleError';
+import { UNEXPECTED_ERROR_MESSAGE } from '../../hooks/useActionRunner';
 
 /**
  * The steps of an import. `preview` is the chosen document's `name` and `text` with the result of
@@ -27,9 +28,7 @@ export function useImportFlow() {
     try {
       await step({ onProgress: setProgress, signal: runningStepRef.current.signal });
     } catch (error) {
-      setErrorMessage(
-        error instanceof RuleError ? error.message : 'That didn’t work. Please try again.',
-      );
+      setErrorMessage(error instanceof RuleError ? error.message : UNEXPECTED_ERROR_MESSAGE);
     }
     runningStepRef.current = null;
     setProgress(null);

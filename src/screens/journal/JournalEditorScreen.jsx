@@ -1,6 +1,7 @@
 import { useRef } from 'react';
+import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Banner, Button, StackHeader } from '../../components/ui';
+import { Banner, Button } from '../../components/ui';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { EntryDateButton } from './components/EntryDateButton';
 import { EntryMoodCard } from './components/EntryMoodCard';
@@ -16,12 +17,9 @@ function EntryEditor({ date }) {
   const fieldProps = { isDisabled: isReadOnly, onChange: form.changeValues };
 
   const header = (
-    <StackHeader
-      backButton="close"
-      action={<Button label="Save" isCompact isDisabled={isReadOnly} onPress={form.saveEntry} />}
-    >
+    <ProEditorHeader onSave={form.saveEntry}>
       <EntryDateButton date={values.date} isDisabled={isReadOnly} onChange={form.changeDate} />
-    </StackHeader>
+    </ProEditorHeader>
   );
 
   return (

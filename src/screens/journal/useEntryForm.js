@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useStoredEntry } from '../../components/journal/useStoredEntry';
 import { useServices } from '../../context/ServicesContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useActions, useAppStore } from '../../context/StoreContext';
 import { useIsReadOnly } from '../../hooks/useAccessLevel';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
 
 /**
  * Returns the editor's state and handlers for the entry of `date`. The unsaved values are the
@@ -16,7 +16,7 @@ export function useEntryForm(date, onError) {
   const navigation = useNavigation();
   const actions = useActions();
   const { crypto, haptics } = useServices();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const runAction = useActionRunner();
   const isReadOnly = useIsReadOnly();
 
@@ -61,10 +61,9 @@ export function useEntryForm(date, onError) {
   }
 
   function deleteEntry() {
-    const restoreEntry = () => runAction(() => actions.restoreJournalEntry(storedEntry));
     runAction(() => {
       actions.deleteJournalEntry(storedEntry);
-      showSnackbar({ message: 'Entry deleted.', action: { label: 'Undo', onPress: restoreEntry } });
+      offerUndo('Entry deleted.', () => actions.restoreJournalEntry(storedEntry));
       leaveScreen();
     });
   }

@@ -67,12 +67,15 @@ export function ExerciseEditorScreen({ route }) {
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const fieldProps = { form, isDisabled: isReadOnly };
 
-  const handleSave = form.handleSubmit(async (exercise) => {
-    if (await runAction(() => saveCustomExercise(exercise), form.setError)) {
-      haptics.playSuccess();
-      leaveScreen();
-    }
-  });
+  function submitExercise(exercise) {
+    saveCustomExercise(exercise);
+    haptics.playSuccess();
+    leaveScreen();
+  }
+
+  const handleSave = form.handleSubmit((exercise) =>
+    runAction(() => submitExercise(exercise), form.setError),
+  );
   const title = storedExercise ? 'Edit exercise' : 'New exercise';
 
   return (

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProScreen } from '../../components/pro/ProScreen';
-import { Button, Icon, IconButton, ListRow, Row, StackHeader } from '../../components/ui';
+import { Button, IconButton, ListRow, Row, SelectionIcon, StackHeader } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { formatCount } from '../../domain/numbers';
@@ -22,13 +22,7 @@ function PickerRow({ exercise, isSelected, onToggle, onShowHowTo }) {
           aria-checked={isSelected}
           title={exercise.name}
           subtitle={describeExercise(exercise)}
-          leading={
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={26}
-              color={isSelected ? 'primary' : 'muted'}
-            />
-          }
+          leading={<SelectionIcon isSelected={isSelected} />}
           onPress={onToggle}
         />
       </View>

@@ -16,7 +16,7 @@ import { WorkoutDetailsFields } from './components/WorkoutDetailsFields';
 import { useUnloggedRowsPrompt } from './hooks/useUnloggedRowsPrompt';
 import { useWorkout } from './hooks/useWorkout';
 
-function buildFormValues(workout) {
+function buildDefaultValues(workout) {
   return {
     name: workout.name,
     note: workout.note ?? '',
@@ -32,19 +32,19 @@ export function WorkoutEditorScreen({ route }) {
   const customExercises = useAppStore((state) => state.customExercises);
   const { haptics } = useServices();
   const { saveWorkout } = useActions();
-  const askAboutUnloggedRows = useUnloggedRowsPrompt();
+  const requestUnloggedRowChoice = useUnloggedRowsPrompt();
   const runAction = useActionRunner();
 
   const [initialBlocks] = useState(() => convertWorkoutToBlocks(workout, workouts));
   const [blocks, setBlocks] = useState(initialBlocks);
   const form = useForm({
     resolver: yupResolver(workoutDetailsSchema),
-    defaultValues: buildFormValues(workout),
+    defaultValues: buildDefaultValues(workout),
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty || blocks !== initialBlocks);
 
   async function submitWorkout(details) {
-    const rowChoice = await askAboutUnloggedRows(blocks);
+    const rowChoice = await requestUnloggedRowChoice(blocks);
     if (rowChoice) {
       const sets = listLoggedSets(
         rowChoice === 'log' ? logTypedRows(blocks, customExercises) : blocks,

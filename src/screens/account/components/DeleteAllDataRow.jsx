@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RecordCountList } from '../../../components/data/RecordCountList';
-import { Card, EmptyState, ListRow } from '../../../components/ui';
-import { Overlay } from '../../../components/ui/Overlay';
+import { RecordCountList } from '../../../components/recordCounts/RecordCountList';
+import { Card, EmptyState, ListRow, Overlay } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { useDialogs } from '../../../context/DialogContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
@@ -73,7 +72,7 @@ export function DeleteAllDataRow() {
     }
   }
 
-  async function confirmDeletion() {
+  async function requestDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete all your data?',
       message:
@@ -98,7 +97,7 @@ export function DeleteAllDataRow() {
         iconColor="danger"
         title="Delete all data"
         titleColor="danger"
-        onPress={confirmDeletion}
+        onPress={requestDeletion}
       />
       {isDeleting && <DeletionOverlay />}
     </>

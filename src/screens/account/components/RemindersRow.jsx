@@ -8,11 +8,11 @@ import { selectAccessLevel } from '../../../store/access';
 
 function describeReminders(state) {
   const { remindersPeriod, reminderTime } = state.profile;
-  const isJournalOn = isJournalReminderActive(state.profile, selectAccessLevel(state));
+  const isJournalActive = isJournalReminderActive(state.profile, selectAccessLevel(state));
   if (remindersPeriod) {
-    return `${isJournalOn ? 'Period due and journal' : 'Period due'}, ${reminderTime}`;
+    return `${isJournalActive ? 'Period due and journal' : 'Period due'}, ${reminderTime}`;
   }
-  return isJournalOn ? `Journal, ${reminderTime}` : 'Off';
+  return isJournalActive ? `Journal, ${reminderTime}` : 'Off';
 }
 
 export function RemindersRow() {

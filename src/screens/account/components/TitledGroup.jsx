@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListGroup } from '../../../components/ui';
+import { AppText, ListGroup, OverlineHeading } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 
 /** A `ListGroup` under a small heading, with an optional `footnote`. */
 export function TitledGroup({ title, footnote, children }) {
   return (
     <View style={styles.group}>
-      <AppText variant="overline" color="muted" role="heading">
-        {title}
-      </AppText>
+      <OverlineHeading>{title}</OverlineHeading>
       <ListGroup>{children}</ListGroup>
       {footnote && (
         <AppText variant="caption" color="muted">

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useBottomPadding } from '../../../components/ui/Screen';
+import { useBottomPadding } from '../../../components/ui';
 import { useToday } from '../../../hooks/useToday';
 import { CycleCalendar } from './CycleCalendar';
 import { SelectedDayCard } from './SelectedDayCard';

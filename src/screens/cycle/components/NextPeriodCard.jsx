@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { PredictionDisclaimer } from '../../../components/cycle/PredictionDisclaimer';
 import { describeLateWindow, describeLikelyWindow } from '../../../components/cycle/predictionText';
-import { AppText, Card, Row } from '../../../components/ui';
+import { AppText, Card, OverlineHeading, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { formatShortDate } from '../../../domain/dateFormats';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
@@ -20,9 +20,7 @@ export function NextPeriodCard() {
   const { prediction, today } = useCycleOverview();
   return (
     <Card style={styles.card}>
-      <AppText variant="overline" color="muted" role="heading">
-        Next period
-      </AppText>
+      <OverlineHeading>Next period</OverlineHeading>
       <Row isWrapping style={styles.dates}>
         <AppText variant="title">{formatShortDate(prediction.startDate)}</AppText>
         <AppText color="muted" style={styles.window}>

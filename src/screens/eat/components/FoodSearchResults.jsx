@@ -1,10 +1,10 @@
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { AppText, Button, EmptyState, ListGroup } from '../../../components/ui';
-import { useServices } from '../../../context/ServicesContext';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { AppText, Button, EmptyState, ListGroup, OverlineHeading } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 import { formatShortDate } from '../../../domain/dateFormats';
 import { searchServings } from '../../../domain/meals/foodSearch';
 import { searchMealHistory } from '../../../domain/meals/mealHistory';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { MealRow } from './MealRow';
 import { ServingRow } from './ServingRow';
 import { ServingSheet } from './ServingSheet';
@@ -19,9 +19,7 @@ function ResultGroup({ title, children }) {
   }
   return (
     <>
-      <AppText variant="overline" color="muted" role="heading">
-        {title}
-      </AppText>
+      <OverlineHeading>{title}</OverlineHeading>
       <ListGroup>{children}</ListGroup>
     </>
   );
@@ -29,7 +27,6 @@ function ResultGroup({ title, children }) {
 
 /** The foods that match `query` and, if `onSelectMeal` is given, the user's own meals. */
 export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterManually, onClose }) {
-  const { backButton } = useServices();
   const meals = useAppStore((state) => state.meals);
   const [openServing, setOpenServing] = useState(null);
   const deferredQuery = useDeferredValue(query);
@@ -43,8 +40,7 @@ export function FoodSearchResults({ query, onAddServing, onSelectMeal, onEnterMa
     [includesMeals, meals, deferredQuery],
   );
 
-  const handleBackPress = useEffectEvent(onClose);
-  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
+  useBackButton(onClose);
 
   const manualAction = { label: 'Enter it myself', variant: 'secondary', onPress: onEnterManually };
 

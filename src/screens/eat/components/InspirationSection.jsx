@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PhaseChip } from '../../../components/PhaseChip';
-import { AppText, Chip, ChipScroller, ListGroup, SectionTitle } from '../../../components/ui';
+import { AppText, Chip, ListGroup, ScrollableRow, SectionTitle } from '../../../components/ui';
 import { getContentPhase } from '../../../domain/cycle/phase';
 import { MEAL_TYPES } from '../../../domain/meals/meal';
 import { listMealIdeas } from '../../../domain/meals/mealIdeas';
@@ -37,7 +37,7 @@ export function InspirationSection({ onLog }) {
           {phaseNote}
         </AppText>
       )}
-      <ChipScroller>
+      <ScrollableRow>
         <Chip
           label="Vegetarian"
           icon="leaf-outline"
@@ -52,7 +52,7 @@ export function InspirationSection({ onLog }) {
             onPress={() => setSelectedType(type === selectedType ? null : type)}
           />
         ))}
-      </ChipScroller>
+      </ScrollableRow>
       <ListGroup>
         {listMealIdeas({ phase, type: selectedType, isVegetarian }).map((idea) => (
           <MealIdeaRow key={idea.id} idea={idea} onOpen={setOpenIdea} onLog={onLog} />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChipScroller } from '../../../components/ui';
+import { Chip, OverlineHeading, ScrollableRow } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { useAppStore } from '../../../context/StoreContext';
 import { listMealSuggestions } from '../../../domain/meals/mealHistory';
@@ -16,10 +16,8 @@ export function MealSuggestions({ form, onSelect }) {
 
   return (
     <View style={styles.container}>
-      <AppText variant="overline" color="muted" role="heading">
-        Recent and frequent
-      </AppText>
-      <ChipScroller key={type}>
+      <OverlineHeading>Recent and frequent</OverlineHeading>
+      <ScrollableRow key={type}>
         {suggestions.map((meal) => (
           <Chip
             key={meal.id}
@@ -28,7 +26,7 @@ export function MealSuggestions({ form, onSelect }) {
             onPress={() => onSelect(meal)}
           />
         ))}
-      </ChipScroller>
+      </ScrollableRow>
     </View>
   );
 }

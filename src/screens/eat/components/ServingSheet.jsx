@@ -64,7 +64,6 @@ function ServingForm({ serving, submitLabel, onSubmit }) {
           label="Weight"
           unit="g"
           maxLength={6}
-          returnKeyType="done"
           onSubmitEditing={handleSubmit}
           style={styles.weight}
         />

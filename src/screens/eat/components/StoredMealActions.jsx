@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/ui';
-import { useSnackbar } from '../../../context/SnackbarContext';
 import { useActions } from '../../../context/StoreContext';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useToday } from '../../../hooks/useToday';
+import { useUndoSnackbar } from '../../../hooks/useUndoSnackbar';
 
 export function StoredMealActions({ meal, onDeleted }) {
   const navigation = useNavigation();
@@ -12,14 +12,11 @@ export function StoredMealActions({ meal, onDeleted }) {
   const today = useToday();
   const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useUndoSnackbar();
 
   function deleteWithUndo() {
     deleteMeal(meal);
-    showSnackbar({
-      message: 'Meal deleted.',
-      action: { label: 'Undo', onPress: () => runAction(() => restoreMeal(meal)) },
-    });
+    offerUndo('Meal deleted.', () => restoreMeal(meal));
     onDeleted();
   }
 

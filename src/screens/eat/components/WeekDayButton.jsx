@@ -3,7 +3,7 @@ import { AppText, Touchable } from '../../../components/ui';
 import { radii } from '../../../constants/layout';
 import { getTint } from '../../../constants/palettes';
 import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
-import { formatLongDate } from '../../../domain/dateFormats';
+import { formatLongDate, formatWeekdayInitial } from '../../../domain/dateFormats';
 import { toMoment } from '../../../domain/dates';
 import { formatCount } from '../../../domain/numbers';
 import { usePalette } from '../../../hooks/usePalette';
@@ -29,7 +29,7 @@ export function WeekDayButton({ date, mealCount, isToday, isSelected, ...props }
         color={isSelected ? 'onPrimary' : 'muted'}
         maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
       >
-        {toMoment(date).format('dd')[0]}
+        {formatWeekdayInitial(date)}
       </AppText>
       <AppText
         variant="row"

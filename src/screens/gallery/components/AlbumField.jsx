@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Chip, Row, TextField } from '../../../components/ui';
-import { FieldFrame } from '../../../components/ui/FieldFrame';
+import { Chip, FieldFrame, Row, TextField } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 import { listAlbums } from '../../../domain/photos/albums';
 import { MAX_ALBUM_LENGTH } from '../../../domain/photos/photo';

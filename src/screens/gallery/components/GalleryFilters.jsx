@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipScroller } from '../../../components/ui';
+import { Chip, ScrollableRow } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { PHASE_STYLES } from '../../../constants/phases';
 import { describeAlbum } from '../photoText';
@@ -18,16 +18,16 @@ export function GalleryFilters({ albums, filter, onChange }) {
 
   return (
     <View style={styles.filters}>
-      <ChipScroller>
+      <ScrollableRow>
         {renderChip('album', null, 'All albums')}
         {albums.map((album) => renderChip('album', album, album, describeAlbum(album)))}
-      </ChipScroller>
-      <ChipScroller>
+      </ScrollableRow>
+      <ScrollableRow>
         {renderChip('phase', null, 'All phases')}
         {Object.entries(PHASE_STYLES).map(([phase, { label }]) =>
           renderChip('phase', phase, label),
         )}
-      </ChipScroller>
+      </ScrollableRow>
     </View>
   );
 }

@@ -31,7 +31,7 @@ function RecoveryCodeText({ code }) {
 
 /** Renders nothing until backup has been on. The code is hidden until the user asks for it. */
 export function RecoveryCodeCard() {
-  const isBackupOn = useAppStore((state) => state.profile.photoBackup);
+  const isBackupEnabled = useAppStore((state) => state.profile.photoBackup);
   const { loadRecoveryCode } = useActions();
   const runAction = useActionRunner();
   const [code, setCode] = useState(null);
@@ -39,7 +39,7 @@ export function RecoveryCodeCard() {
 
   useEffect(() => {
     runAction(async () => setCode(await loadRecoveryCode()));
-  }, [isBackupOn, loadRecoveryCode, runAction]);
+  }, [isBackupEnabled, loadRecoveryCode, runAction]);
 
   if (!code) {
     return null;

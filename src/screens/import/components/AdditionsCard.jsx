@@ -1,6 +1,6 @@
-import { PROFILE_ITEM, RecordCountList } from '../../../components/data/RecordCountList';
-import { countRecordsByKind } from '../../../components/data/recordKinds';
-import { AppText, Card } from '../../../components/ui';
+import { PROFILE_ITEM, RecordCountList } from '../../../components/recordCounts/RecordCountList';
+import { countRecordsByKind } from '../../../components/recordCounts/recordKinds';
+import { AppText, Card, OverlineHeading } from '../../../components/ui';
 import { formatFullDate } from '../../../domain/dateFormats';
 import { calculateSum } from '../../../domain/numbers';
 
@@ -17,9 +17,7 @@ export function AdditionsCard({ title, plan }) {
 
   return (
     <Card>
-      <AppText variant="overline" color="muted" role="heading">
-        {title}
-      </AppText>
+      <OverlineHeading>{title}</OverlineHeading>
       {dateRange && <AppText variant="section">{describeDateRange(dateRange)}</AppText>}
       <RecordCountList
         counts={{ ...countRecordsByKind(additions), sets: setCount }}

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
-import { AppText, Card } from '../../../components/ui';
+import { AppText, Card, OverlineHeading } from '../../../components/ui';
 
 export function SkippedCard({ entries }) {
   return (
     <Card>
-      <AppText variant="overline" color="muted" role="heading">
-        Skipped or adjusted
-      </AppText>
+      <OverlineHeading>Skipped or adjusted</OverlineHeading>
       {entries.map(({ kind, message, example }) => (
         <View key={kind} accessible>
           <AppText>{message}</AppText>

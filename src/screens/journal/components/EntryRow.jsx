@@ -6,8 +6,7 @@ import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, Row, Touchable } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { getSpokenPhaseName } from '../../../constants/phases';
-import { formatLongDate } from '../../../domain/dateFormats';
-import { toMoment } from '../../../domain/dates';
+import { formatDayOfMonth, formatLongDate } from '../../../domain/dateFormats';
 import { MOOD_LABELS } from '../../../domain/journal/entry';
 
 export const EntryRow = memo(function EntryRow({ entry, preview }) {
@@ -29,7 +28,7 @@ export const EntryRow = memo(function EntryRow({ entry, preview }) {
         <MoodFace mood={mood} />
         <View style={styles.text}>
           <Row isSpread gap="xs">
-            <AppText variant="row">{toMoment(date).format('ddd D')}</AppText>
+            <AppText variant="row">{formatDayOfMonth(date)}</AppText>
             <PhaseChip phase={phase} />
           </Row>
           <AppText variant="caption" color="muted" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, Row } from '../../../components/ui';
+import { AppText, Card, Icon, OverlineHeading, Row } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/layout';
 import { getTint } from '../../../constants/palettes';
 import { PHASE_STYLES } from '../../../constants/phases';
@@ -78,9 +78,7 @@ export function FindingsCard({ summaries }) {
 
   return (
     <Card isHero style={[styles.card, { backgroundColor: getTint(palette.primary) }]}>
-      <AppText variant="overline" color="primary" role="heading">
-        What repeats for you
-      </AppText>
+      <OverlineHeading color="primary">What repeats for you</OverlineHeading>
       {findings.map((summary) => (
         <Finding key={summary.metric} summary={summary} />
       ))}

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/patterns/patternText';
 import { PhaseChart } from './PhaseChart';
 
-const FIRST_ACTIONS = {
+const EMPTY_STATE_ACTIONS = {
   mood: { label: 'Write an entry', tabName: 'Journal' },
   volume: { label: 'Log a workout', tabName: 'Train' },
   calories: { label: 'Log a meal', tabName: 'Eat' },
@@ -19,16 +19,16 @@ const FIRST_ACTIONS = {
 export function MetricCard({ label, unit, summary }) {
   const navigation = useNavigation();
   const { metric, mean, count } = summary;
-  const firstAction = FIRST_ACTIONS[metric];
+  const emptyStateAction = EMPTY_STATE_ACTIONS[metric];
   const trailing =
     count > 0 ? (
       <Tag label={formatSampleCount(metric, count)} color="muted" />
     ) : (
       <Button
-        label={firstAction.label}
+        label={emptyStateAction.label}
         variant="text"
         isCompact
-        onPress={() => navigation.popTo('Main', { screen: firstAction.tabName })}
+        onPress={() => navigation.popTo('Main', { screen: emptyStateAction.tabName })}
       />
     );
 

@@ -11,8 +11,8 @@ import { MAX_MOOD } from '../../../domain/journal/entry';
 import { describeMean, formatMean } from '../../../domain/patterns/patternText';
 import { useGraphicFontScale } from '../../../hooks/useGraphicFontScale';
 import { usePalette } from '../../../hooks/usePalette';
+import { SHORT_PHASE_LABELS } from '../phaseLabels';
 import { EstimateFootnote } from './EstimateFootnote';
-import { SHORT_PHASE_LABELS } from './phaseLabels';
 
 // Above this opacity, the text of a cell loses contrast in the dark scheme.
 const MAX_CELL_OPACITY = 0.45;

@@ -6,8 +6,8 @@ import { MAX_MOOD } from '../../../domain/journal/entry';
 import { describeMean, formatMean, formatSampleCount } from '../../../domain/patterns/patternText';
 import { useGraphicFontScale } from '../../../hooks/useGraphicFontScale';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
+import { FULL_PHASE_LABELS, SHORT_PHASE_LABELS } from '../phaseLabels';
 import { EstimateFootnote } from './EstimateFootnote';
-import { FULL_PHASE_LABELS, SHORT_PHASE_LABELS } from './phaseLabels';
 
 const CHART_HEIGHT = 88;
 const EMPTY_CHART_HEIGHT = 8;

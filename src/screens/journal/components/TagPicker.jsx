@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipScroller, FieldError, Row, Tag } from '../../../components/ui';
+import { Chip, FieldError, Row, ScrollableRow, Tag } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 import { addTag, groupTagOptions, normalizeTag, toggleTag } from '../../../domain/journal/tags';
 import { NewTagSheet } from './NewTagSheet';
@@ -44,12 +44,12 @@ export const TagPicker = memo(function TagPicker({ moodTags, error, isDisabled, 
 
   return (
     <View>
-      <ChipScroller>{tagGroups.feeling.map(renderChip)}</ChipScroller>
-      <ChipScroller>{tagGroups.physical.map(renderChip)}</ChipScroller>
-      <ChipScroller>
+      <ScrollableRow>{tagGroups.feeling.map(renderChip)}</ScrollableRow>
+      <ScrollableRow>{tagGroups.physical.map(renderChip)}</ScrollableRow>
+      <ScrollableRow>
         <Chip label="Add tag" icon="add" onPress={() => setIsAdding(true)} />
         {tagGroups.custom.map(renderChip)}
-      </ChipScroller>
+      </ScrollableRow>
       <FieldError message={error} />
       {isAdding && <NewTagSheet onAdd={handleAdd} onClose={() => setIsAdding(false)} />}
     </View>

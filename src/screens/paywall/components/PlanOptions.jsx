@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { PLAN_TEXT } from '../../../components/pro/subscriptionText';
-import { AppText, Card, Icon, Skeleton } from '../../../components/ui';
+import { AppText, Card, SelectionIcon, Skeleton } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { getTint } from '../../../constants/palettes';
 import { calculateYearlySaving, PRODUCT_IDS } from '../../../domain/entitlement';
@@ -42,11 +42,7 @@ export function PlanOptions({ plans, selectedPlan, onSelect }) {
             onPress={() => onSelect(plan)}
             style={[styles.option, isSelected && selectedStyle]}
           >
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={26}
-              color={isSelected ? 'primary' : 'muted'}
-            />
+            <SelectionIcon isSelected={isSelected} />
             <View style={styles.text}>
               <AppText variant="row">{title}</AppText>
               <AppText variant="caption" color="muted">

@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Button, Card, IconButton, MenuSheet, Row } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, CaptionedHeading, Card, IconButton, MenuSheet, Row } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
-import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { updateById } from '../../../domain/lists';
 import { isAssisted } from '../../../domain/workouts/exercises';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from '../hooks/useExercise';
 import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
+import { useIsLargeText } from '../useIsLargeText';
 import { HowToSheet } from './HowToSheet';
 import { RestDurationSheet } from './RestDurationSheet';
 import { SetTable } from './SetTable';
 
 /** With large text an icon replaces the label, which would leave the name too little width. */
 function HowToButton({ exercise, onPress }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const label = `How to do ${exercise.name}`;
-  return fontScale > GRAPHIC_MAX_FONT_SCALE ? (
+  return isLargeText ? (
     <IconButton icon="information-circle-outline" label={label} variant="plain" onPress={onPress} />
   ) : (
     <Button label="How to" aria-label={label} variant="text" isCompact onPress={onPress} />
@@ -57,19 +57,14 @@ export const BlockCard = memo(function BlockCard({
     { label: 'Rest time', icon: 'timer', onPress: () => setOpenSheet('restTime') },
     ...listMenuItems,
   ];
+  const caption = isAssisted(exercise)
+    ? `${exercise.muscleGroup} · Weight is assistance`
+    : exercise.muscleGroup;
 
   return (
     <Card style={styles.card}>
       <Row gap="xs" style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="row" role="heading">
-            {exercise.name}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {exercise.muscleGroup}
-            {isAssisted(exercise) && ' · Weight is assistance'}
-          </AppText>
-        </View>
+        <CaptionedHeading title={exercise.name} caption={caption} style={styles.titles} />
         <HowToButton exercise={exercise} onPress={() => setOpenSheet('howTo')} />
         <IconButton
           icon="ellipsis-horizontal"

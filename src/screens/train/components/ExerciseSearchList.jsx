@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Chip,
-  ChipScroller,
   EmptyState,
   ScreenList,
+  ScrollableRow,
   SearchField,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
@@ -75,7 +75,7 @@ export function ExerciseSearchList({
     <>
       <View style={styles.filters}>
         <SearchField label="Search exercises" value={query} onChange={setQuery} />
-        <ChipScroller>
+        <ScrollableRow>
           {[null, ...MUSCLE_GROUPS].map((group) => (
             <Chip
               key={group ?? 'All'}
@@ -86,7 +86,7 @@ export function ExerciseSearchList({
               onPress={() => setMuscleGroup(group)}
             />
           ))}
-        </ChipScroller>
+        </ScrollableRow>
       </View>
       <ScreenList
         ref={listRef}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, IconButton, MenuSheet, Row, Stepper } from '../../../components/ui';
+import { CaptionedHeading, IconButton, MenuSheet, Row, Stepper } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { SET_COUNT_RANGE } from '../../../domain/workouts/schemas';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
@@ -18,14 +18,11 @@ export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
 
   return (
     <Row gap="xs" isWrapping style={styles.row}>
-      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-        <AppText variant="row" role="heading">
-          {exercise.name}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {exercise.muscleGroup}
-        </AppText>
-      </View>
+      <CaptionedHeading
+        title={exercise.name}
+        caption={exercise.muscleGroup}
+        style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+      />
       <View style={styles.controls}>
         <Stepper
           label={`sets of ${exercise.name}`}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, ChipScroller, SectionTitle } from '../../../components/ui';
+import { Button, ScrollableRow, SectionTitle } from '../../../components/ui';
 import { useAppStore } from '../../../context/StoreContext';
 import STARTER_ROUTINES from '../../../data/starterRoutines.json';
 import { useAccessLevel } from '../../../hooks/useAccessLevel';
@@ -33,7 +33,7 @@ export function RoutineList() {
           />
         }
       />
-      <ChipScroller>
+      <ScrollableRow>
         {routines.map((routine) => (
           <RoutineCard
             key={routine.id ?? routine.name}
@@ -41,7 +41,7 @@ export function RoutineList() {
             isFullWidth={routines.length === 1}
           />
         ))}
-      </ChipScroller>
+      </ScrollableRow>
     </>
   );
 }

@@ -1,15 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/ui';
 import { sizes } from '../../../constants/layout';
-import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
+import { useIsLargeText } from '../useIsLargeText';
 
 /** Aligns one line of the set table. Large text omits `previous`, which the placeholders repeat. */
 export function SetColumns({ number, previous, weight, reps, checkbox }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Row style={styles.row}>
       <View style={styles.number}>{number}</View>
-      {fontScale <= GRAPHIC_MAX_FONT_SCALE && <View style={styles.previous}>{previous}</View>}
+      {!isLargeText && <View style={styles.previous}>{previous}</View>}
       <View style={styles.weight}>{weight}</View>
       <View style={styles.reps}>{reps}</View>
       <View style={styles.checkbox}>{checkbox}</View>

@@ -3,10 +3,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { useServices } from '../../../context/ServicesContext';
-import { useSnackbar } from '../../../context/SnackbarContext';
 import { insertAt, removeById } from '../../../domain/lists';
 import { updateRow } from '../../../domain/workouts/blocks';
 import { createRow, fillRows } from '../../../domain/workouts/rows';
+import { useUndoSnackbar } from '../../../hooks/useUndoSnackbar';
 import { SetRow } from './SetRow';
 import { SetTableHeading } from './SetTableHeading';
 
@@ -27,7 +27,7 @@ const SetTableRow = memo(function SetTableRow({
   ...rowProps
 }) {
   const { haptics } = useServices();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const filledRow = { ...row, weight: filledWeight, reps: filledReps };
 
   function changeRow(changes) {
@@ -43,13 +43,9 @@ const SetTableRow = memo(function SetTableRow({
 
   function deleteRow() {
     updateBlock((block) => ({ ...block, rows: removeById(block.rows, row.id) }));
-    showSnackbar({
-      message: `Set ${index + 1} deleted.`,
-      action: {
-        label: 'Undo',
-        onPress: () => updateBlock((block) => insertRow(block, row, index)),
-      },
-    });
+    offerUndo(`Set ${index + 1} deleted.`, () =>
+      updateBlock((block) => insertRow(block, row, index)),
+    );
   }
 
   return (

@@ -1,6 +1,6 @@
-import { useSnackbar } from '../../../context/SnackbarContext';
 import { insertAt, removeById } from '../../../domain/lists';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
+import { useUndoSnackbar } from '../../../hooks/useUndoSnackbar';
 import { useExercise } from './useExercise';
 
 /**
@@ -10,7 +10,7 @@ import { useExercise } from './useExercise';
 export function useExerciseMenuItems({ entry, index, entryCount, updateEntries }) {
   const exercise = useExercise(entry.exerciseId);
   const isReadOnly = useIsReadOnly();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useUndoSnackbar();
 
   function insertEntry(targetIndex) {
     updateEntries((entries) => insertAt(entries, entry, targetIndex));
@@ -18,10 +18,7 @@ export function useExerciseMenuItems({ entry, index, entryCount, updateEntries }
 
   function removeEntry() {
     updateEntries((entries) => removeById(entries, entry.id));
-    showSnackbar({
-      message: `${exercise.name} removed.`,
-      action: { label: 'Undo', onPress: () => insertEntry(index) },
-    });
+    offerUndo(`${exercise.name} removed.`, () => insertEntry(index));
   }
 
   return [

@@ -4,7 +4,7 @@ import { listUnloggedExerciseIds, logTypedRows } from '../../../domain/workouts/
 import { getExercise } from '../../../domain/workouts/exercises';
 
 /**
- * Returns `askAboutUnloggedRows(blocks)`, which resolves to `log`, `omit`, or null if the user
+ * Returns `requestUnloggedRowChoice(blocks)`, which resolves to `log`, `omit`, or null if the user
  * cancels. It opens a dialog only if some row has input that would not be saved.
  */
 export function useUnloggedRowsPrompt() {

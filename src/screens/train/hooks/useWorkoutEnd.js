@@ -15,7 +15,7 @@ export function useWorkoutEnd(activeWorkout) {
   const { clock, haptics } = useServices();
   const { finishWorkout, discardWorkout } = useActions();
   const { requestChoice, requestConfirmation } = useDialogs();
-  const askAboutUnloggedRows = useUnloggedRowsPrompt();
+  const requestUnloggedRowChoice = useUnloggedRowsPrompt();
   const runAction = useActionRunner();
 
   async function confirmDiscard(title, message) {
@@ -51,7 +51,7 @@ export function useWorkoutEnd(activeWorkout) {
   }
 
   async function confirmFinish() {
-    const rowChoice = await askAboutUnloggedRows(activeWorkout.blocks);
+    const rowChoice = await requestUnloggedRowChoice(activeWorkout.blocks);
     if (rowChoice === 'omit' && listLoggedSets(activeWorkout.blocks).length === 0) {
       await confirmDiscard(
         'Nothing to save yet',
