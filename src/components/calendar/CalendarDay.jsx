@@ -4,13 +4,17 @@ import { GRAPHIC_MAX_FONT_SCALE } from '../../constants/typography';
 import { formatLongDate } from '../../domain/dateFormats';
 import { toMoment } from '../../domain/dates';
 import { usePalette } from '../../hooks/usePalette';
-import { AppText, Touchable } from '../ui';
+import { AppText, Icon, Touchable } from '../ui';
 
-/** One cell of a `MonthGrid`, empty if `date` is null. `description` is read after the date. */
+/**
+ * One cell of a `MonthGrid`, empty if `date` is null. `description` is read after the date, and
+ * the optional `badge` is `{ icon, color }`.
+ */
 export function CalendarDay({
   date,
   color = 'text',
   description,
+  badge,
   isToday,
   isSelected,
   isDisabled,
@@ -35,7 +39,7 @@ export function CalendarDay({
         style={[
           styles.circle,
           { borderColor: isToday ? palette.text : 'transparent' },
-          isSelected && { backgroundColor: palette.text },
+          isSelected && { backgroundColor: palette.text, borderColor: palette.card },
         ]}
       >
         <AppText
@@ -46,6 +50,11 @@ export function CalendarDay({
           {toMoment(date).date()}
         </AppText>
       </View>
+      {badge && (
+        <View style={[styles.badge, { backgroundColor: palette.card }]}>
+          <Icon name={badge.icon} size={12} color={badge.color} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -53,10 +62,20 @@ export function CalendarDay({
 const styles = StyleSheet.create({
   cell: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
-    width: 34,
-    height: 34,
+    width: 36,
+    height: 36,
     borderRadius: radii.pill,
     borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: 16,
+    height: 16,
+    borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

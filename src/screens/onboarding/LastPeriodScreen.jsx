@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { CalendarCard } from '../../components/calendar/CalendarCard';
 import { DateCalendar } from '../../components/calendar/DateCalendar';
-import { Card } from '../../components/ui';
 import { useToday } from '../../hooks/useToday';
 import { QuestionScreen } from './components/QuestionScreen';
 import { useOnboardingCompletion } from './useOnboardingCompletion';
@@ -29,9 +29,9 @@ export function LastPeriodScreen({ navigation }) {
       error={isSubmitted && !lastStartDate ? 'Choose a day to continue.' : null}
       onContinue={submitDate}
     >
-      <Card isHero>
+      <CalendarCard>
         <DateCalendar value={lastStartDate} maximumDate={today} onChange={setLastStartDate} />
-      </Card>
+      </CalendarCard>
     </QuestionScreen>
   );
 }

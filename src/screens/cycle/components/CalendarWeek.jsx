@@ -29,8 +29,11 @@ function getBandStyle(marking, palette) {
 
 const DAY_COLORS = { menstrual: 'onPrimary', predicted: 'menstrualText' };
 
-/** Seven days on top of one rounded band for each run of equally marked days. */
-export function CalendarWeek({ dates, markings, today, selectedDate, onSelect }) {
+/**
+ * Seven days on top of one rounded band for each run of equally marked days. Each of `badgeDates`
+ * also shows its marking's icon.
+ */
+export function CalendarWeek({ dates, markings, badgeDates, today, selectedDate, onSelect }) {
   const palette = usePalette();
   return (
     <>
@@ -47,6 +50,7 @@ export function CalendarWeek({ dates, markings, today, selectedDate, onSelect })
           date={date}
           color={DAY_COLORS[markings[index]]}
           description={MARKING_STYLES[markings[index]]?.label}
+          badge={badgeDates.includes(date) && MARKING_STYLES[markings[index]]}
           isToday={date === today}
           isSelected={date === selectedDate}
           onSelect={onSelect}

@@ -1,9 +1,7 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { CalendarCard } from '../../../components/calendar/CalendarCard';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { Legend } from '../../../components/charts/Legend';
-import { Card } from '../../../components/ui';
-import { spacing } from '../../../constants/layout';
 import { createMarkingLookup } from '../../../domain/cycle/calendar';
 import { addMonths, getMonth, listMonthWeeks } from '../../../domain/dates';
 import { useCycleOverview } from '../../../hooks/useCycleOverview';
@@ -13,6 +11,17 @@ import { CalendarWeek } from './CalendarWeek';
 // Enough for the third prediction of a 45-day cycle.
 const FUTURE_MONTH_COUNT = 5;
 
+// The bands of these markings differ only by colour.
+const BADGED_MARKINGS = ['follicular', 'ovulatory', 'luteal', 'late'];
+
+/** Returns the first of `dates` in each run of a badged marking. */
+function listBadgeDates(dates, markings) {
+  return dates.filter(
+    (_date, index) =>
+      BADGED_MARKINGS.includes(markings[index]) && markings[index] !== markings[index - 1],
+  );
+}
+
 export function CycleCalendar({ selectedDate, onSelect }) {
   const { cycles, profile, today } = useCycleOverview();
   const [month, setMonth] = useState(getMonth(today));
@@ -20,15 +29,16 @@ export function CycleCalendar({ selectedDate, onSelect }) {
     () => createMarkingLookup({ cycles, profile, today }),
     [cycles, profile, today],
   );
-  const hasLateDays = listMonthWeeks(month)
-    .flat()
-    .some((date) => date && getMarking(date) === 'late');
+  const monthDates = listMonthWeeks(month).flat().filter(Boolean);
+  const monthMarkings = monthDates.map((date) => getMarking(date));
+  const badgeDates = listBadgeDates(monthDates, monthMarkings);
+  const hasLateDays = monthMarkings.includes('late');
   const legendEntries = Object.values(MARKING_STYLES).filter(
     (entry) => hasLateDays || entry !== MARKING_STYLES.late,
   );
 
   return (
-    <Card isHero style={styles.card}>
+    <CalendarCard>
       <MonthGrid
         month={month}
         lastMonth={addMonths(getMonth(today), FUTURE_MONTH_COUNT)}
@@ -37,6 +47,7 @@ export function CycleCalendar({ selectedDate, onSelect }) {
           <CalendarWeek
             dates={dates}
             markings={dates.map((date) => date && getMarking(date))}
+            badgeDates={badgeDates}
             today={today}
             selectedDate={selectedDate}
             onSelect={onSelect}
@@ -44,10 +55,6 @@ export function CycleCalendar({ selectedDate, onSelect }) {
         )}
       />
       <Legend entries={legendEntries} />
-    </Card>
+    </CalendarCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingHorizontal: spacing.md, gap: spacing.sm },
-});
