@@ -15,19 +15,19 @@ const BACK_BUTTONS = {
 /** The header of a screen above the tabs. `children` replace the title. */
 export function StackHeader({ title, subtitle, backButton = 'back', onBack, action, children }) {
   const navigation = useNavigation();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: GRAPHIC_MAX_FONT_SCALE };
+  const textProps = { maxFontSizeMultiplier: GRAPHIC_MAX_FONT_SCALE };
 
   return (
     <Row gap="md" style={styles.header}>
       <IconButton {...BACK_BUTTONS[backButton]} onPress={onBack ?? (() => navigation.goBack())} />
       <View style={styles.titles}>
         {children ?? (
-          <AppText variant="section" role="heading" {...textProps}>
+          <AppText variant="section" role="heading" numberOfLines={2} {...textProps}>
             {title}
           </AppText>
         )}
         {subtitle && (
-          <AppText variant="caption" color="muted" {...textProps}>
+          <AppText variant="caption" color="muted" isTabular numberOfLines={1} {...textProps}>
             {subtitle}
           </AppText>
         )}
