@@ -12,6 +12,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isErrorTextHidden = false,
   hint,
   leading,
   trailing,
@@ -33,7 +34,12 @@ export function TextField({
   }
 
   return (
-    <FieldFrame label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
+    <FieldFrame
+      label={isLabelHidden ? null : label}
+      error={isErrorTextHidden ? null : error}
+      hint={hint}
+      style={style}
+    >
       <Row style={boxStyle}>
         {leading}
         <TextInput

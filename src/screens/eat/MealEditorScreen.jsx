@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { ProEditorHeader } from '../../components/pro/ProEditorHeader';
 import { ProScreen } from '../../components/pro/ProScreen';
 import { SearchField } from '../../components/ui';
@@ -18,6 +18,8 @@ import { ServingList } from './components/ServingList';
 import { StoredMealActions } from './components/StoredMealActions';
 import { useMealForm } from './useMealForm';
 
+const MIN_WIDTH_FOR_SEARCH_EXAMPLE = 300;
+
 /** Edits the param `meal`, or adds one on `date`, optionally from a `template` meal or idea. */
 export function MealEditorScreen({ route }) {
   const { meal, template } = route.params;
@@ -26,6 +28,7 @@ export function MealEditorScreen({ route }) {
   const isReadOnly = useIsReadOnly();
   const runAction = useActionRunner();
   const showSnackbar = useSnackbar();
+  const { width, fontScale } = useWindowDimensions();
   const scrollRef = useRef(null);
   const [query, setQuery] = useState('');
   const { form, servings, setFields, changeType, changeTime, applyTemplate, changeServings } =
@@ -81,12 +84,17 @@ export function MealEditorScreen({ route }) {
     />
   );
 
+  const searchPrompt =
+    width / fontScale >= MIN_WIDTH_FOR_SEARCH_EXAMPLE
+      ? 'Search foods, like “2 eggs”'
+      : 'Search foods';
+
   return (
     <ProScreen feature="eat" header={header} scrollRef={scrollRef}>
       {!isReadOnly && (
         <SearchField
           label="Search foods"
-          placeholder={servings.length > 0 ? 'Add another food' : 'Search foods, like “2 eggs”'}
+          placeholder={servings.length > 0 ? 'Add another food' : searchPrompt}
           value={query}
           onChange={setQuery}
         />

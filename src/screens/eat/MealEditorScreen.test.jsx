@@ -30,7 +30,7 @@ describe('Meal form', () => {
       await fillFields({ Name: 'Steak', Protein: text });
       await pressButton('Save');
 
-      expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 500.');
+      expect(screen.getByRole('alert')).toHaveTextContent('Protein: Enter a number from 0 to 500.');
       expect(screen.getByLabelText('Protein')).toHaveDisplayValue(text);
       expect(await readStoredMeals(services)).toEqual([]);
     },

@@ -1,22 +1,16 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CalorieText } from '../../../components/meals/CalorieText';
+import { GramFields } from '../../../components/meals/GramFields';
 import { MACRO_STYLES } from '../../../components/meals/macroStyles';
-import {
-  AppText,
-  Button,
-  Card,
-  ColumnRow,
-  FormField,
-  NumberField,
-  Row,
-} from '../../../components/ui';
-import { spacing } from '../../../constants/layout';
+import { AppText, Button, Card, FormField, NumberField, Row } from '../../../components/ui';
 import { buildMacros, calculateCalories, MACRO_FIELDS } from '../../../domain/meals/macros';
 import { macroGramsSchema } from '../../../domain/meals/meal';
 import { formatNumber } from '../../../domain/numbers';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { CalorieSplit } from './CalorieSplit';
+
+const GRAM_FIELDS = MACRO_STYLES.map(({ field, label }) => ({ name: field, label }));
 
 /** Returns the macros typed in the form's `values`, or null while one of them is invalid. */
 function parseMacros(values) {
@@ -29,7 +23,7 @@ export function NutritionFields({ form, onFieldsChange }) {
   const values = useWatch({ control: form.control });
   const macros = parseMacros(values);
   const calories = macros && calculateCalories(macros);
-  const fieldProps = { form, component: NumberField, maxLength: 6, isDisabled };
+  const fieldProps = { form, maxLength: 6, isDisabled };
   const buttonProps = { variant: 'text', isCompact: true, isDisabled };
 
   function overrideCalories() {
@@ -42,26 +36,14 @@ export function NutritionFields({ form, onFieldsChange }) {
 
   return (
     <Card>
-      <ColumnRow minColumnWidth={72}>
-        {MACRO_STYLES.map(({ field, label }, index) => (
-          <FormField
-            key={field}
-            {...fieldProps}
-            name={field}
-            nextName={MACRO_FIELDS[index + 1]}
-            label={label}
-            placeholder="0"
-            unit="g"
-            inputStyle={styles.gramsInput}
-          />
-        ))}
-      </ColumnRow>
+      <GramFields {...fieldProps} fields={GRAM_FIELDS} placeholder="0" />
       <CalorieSplit macros={macros} />
       {values.caloriesOverridden ? (
         <>
           <FormField
             {...fieldProps}
             name="calories"
+            component={NumberField}
             label="Calories"
             unit="kcal"
             isInteger
@@ -83,8 +65,3 @@ export function NutritionFields({ form, onFieldsChange }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Uses the gap before the unit, so that "120.5" fits on a 320 pt screen.
-  gramsInput: { marginRight: -spacing.sm },
-});
