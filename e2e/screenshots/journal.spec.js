@@ -23,7 +23,7 @@ test('journal first entry', async ({ app }) => {
   await app.captureScreen('journal-new-tag', 'Your own tag');
   await app.pressButton('Add');
   await app.fillField('Your answer', 'Dumplings, folded properly.');
-  await app.captureScreen('journal-editor', 'Daily prompt');
+  await app.captureScreen('journal-editor', 'Anything else?');
   await app.pressButton('Save');
   await app.captureScreen('journal-one-entry', 'Mood by phase');
   await app.pressButton('All patterns');
@@ -62,7 +62,7 @@ test('journal lapsed', async ({ app }) => {
   await openJournal(app, 'lapsed');
   await app.captureScreen('journal-lapsed', 'Mood by phase');
   await app.pressButton(/^\w+, \d January\./);
-  await app.captureScreen('journal-editor-lapsed', 'Daily prompt');
+  await app.captureScreen('journal-editor-lapsed', 'Anything else?');
 });
 
 test('journal late', async ({ app }) => {
@@ -72,7 +72,7 @@ test('journal late', async ({ app }) => {
 
 test('journal without a cycle', async ({ app }) => {
   await openJournal(app, 'noCycle');
-  await app.pressButton('See Patterns');
+  await app.pressButton('See patterns');
   await app.captureScreen('patterns-no-cycle', 'Patterns start with a period');
 });
 

@@ -12,6 +12,7 @@ import { AxisLabels } from './AxisLabels';
 
 const MAX_BAR_WIDTH = 44;
 const BAR_WIDTH_RATIO = 0.76;
+const FADED_OPACITY = 0.5;
 const MIN_BAR_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 24;
 
@@ -26,7 +27,7 @@ function Bars({ bars, barHeights, width, height }) {
 
   const data = bars.map(({ value, color = 'primary', isFaded }, index) => ({
     value: barHeights[index],
-    frontColor: value ? applyOpacity(palette[color], isFaded ? 0.28 : 1) : palette.border,
+    frontColor: value ? applyOpacity(palette[color], isFaded ? FADED_OPACITY : 1) : palette.border,
   }));
 
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { AppText, BottomSheet, Icon, IconTile, MarkdownText, Row, Touchable } from '../ui';
 
 const CATEGORY_STYLES = {
@@ -15,20 +16,18 @@ export function InsightRow({ card, color = 'primary', textColor = color, hasSumm
 
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)}>
-        <Row gap="md" style={styles.row}>
-          <View style={styles.icon}>
-            <IconTile icon={icon} color={color} />
-          </View>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.row}>
+        <Row gap="md">
+          <IconTile icon={icon} color={color} />
           <View style={styles.text}>
             <AppText variant="overline" color={textColor}>
               {label}
             </AppText>
             <AppText variant="row">{card.title}</AppText>
-            {hasSummary && <AppText color="muted">{card.summary}</AppText>}
           </View>
           <Icon name="chevron-forward" size={18} color="muted" />
         </Row>
+        {hasSummary && <AppText color="muted">{card.summary}</AppText>}
       </Touchable>
       {isOpen && (
         <BottomSheet title={card.title} subtitle={label} onClose={() => setIsOpen(false)}>
@@ -46,7 +45,6 @@ export function InsightRow({ card, color = 'primary', textColor = color, hasSumm
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 14 },
-  icon: { alignSelf: 'flex-start' },
+  row: { paddingVertical: 14, gap: spacing.sm },
   text: { flex: 1, gap: 2 },
 });

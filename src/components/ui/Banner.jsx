@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
 import { applyOpacity } from '../../constants/palettes';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Row';
+
+const MIN_TEXT_WIDTH = 136;
 
 const TONES = {
   info: { color: 'primary', icon: 'information-circle' },
@@ -18,6 +20,7 @@ const TONES = {
 /** An inline notice. The optional `action` is `{ label, onPress }`. */
 export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message, action }) {
   const palette = usePalette();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const { color, tintColor = color } = TONES[tone];
   const tintStyle = {
     backgroundColor: applyOpacity(palette[tintColor], 0.1),
@@ -32,7 +35,7 @@ export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message,
       <View style={[StyleSheet.absoluteFill, styles.tint, tintStyle]} />
       <Icon name={icon} color={color} />
       <Row isWrapping style={styles.content}>
-        <View accessible role="alert" style={styles.text}>
+        <View accessible role="alert" style={[styles.text, { flexBasis }]}>
           {title && <AppText variant="label">{title}</AppText>}
           <AppText variant="caption">{message}</AppText>
         </View>
@@ -50,5 +53,5 @@ const styles = StyleSheet.create({
   },
   tint: { borderRadius: radii.button, borderWidth: 1 },
   content: { flex: 1, rowGap: 0 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -29,7 +29,7 @@ export function AboutScreen() {
     <Screen header={<StackHeader title="About" />}>
       <View style={styles.heading}>
         <Logo size={80} />
-        <AppText variant="title" align="center">
+        <AppText variant="title" align="center" style={styles.name}>
           Phasewell
         </AppText>
         <AppText color="muted" align="center">
@@ -55,4 +55,5 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.md, gap: spacing.xs },
+  name: { marginTop: spacing.sm },
 });

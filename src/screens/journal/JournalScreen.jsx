@@ -47,7 +47,7 @@ export function JournalScreen({ navigation }) {
       title="No entries yet"
       message={`${firstEntryHint} Over a few cycles, your entries show what repeats for you.`}
       action={{
-        label: 'See Patterns',
+        label: 'See patterns',
         variant: 'secondary',
         onPress: () => navigation.navigate('Patterns'),
       }}

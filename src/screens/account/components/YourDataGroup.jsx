@@ -26,7 +26,7 @@ export function YourDataGroup() {
         icon="share"
         iconColor="follicular"
         title="Export data"
-        subtitle="Needed to move to a new phone"
+        subtitle="Needed for a new phone"
         hasChevron
         onPress={() => navigation.navigate('Export')}
       />
@@ -34,7 +34,7 @@ export function YourDataGroup() {
         icon="download"
         iconColor="follicular"
         title="Import data"
-        subtitle="From Phasewell or another app"
+        subtitle="From this or another app"
         hasChevron
         onPress={() => navigation.navigate('Import')}
       />

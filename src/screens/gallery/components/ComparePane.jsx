@@ -27,13 +27,7 @@ export function ComparePane({ photo, sideName, isSelected, onPress }) {
       </AppText>
       <Row gap="xs" style={styles.details}>
         {phaseStyle && <Icon name={phaseStyle.icon} size={13} color={phaseStyle.color} />}
-        <AppText
-          variant="caption"
-          color="onStage"
-          align="center"
-          numberOfLines={2}
-          style={styles.caption}
-        >
+        <AppText variant="caption" color="onStage" numberOfLines={2} style={styles.caption}>
           {phaseStyle ? `${getSpokenPhaseName(photo.phase)} · ${photo.album}` : photo.album}
         </AppText>
       </Row>
@@ -51,6 +45,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     alignSelf: 'center',
   },
-  details: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  details: { justifyContent: 'center', paddingHorizontal: spacing.md },
   caption: { flexShrink: 1 },
 });

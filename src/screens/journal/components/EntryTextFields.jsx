@@ -36,7 +36,7 @@ export function EntryTextFields({ values, errors, isDisabled, onChange }) {
   return (
     <>
       <TextCard
-        overline="Daily prompt"
+        overline="Journal prompt"
         title={getPromptText(values.promptId)}
         label="Your answer"
         placeholder="A line is plenty."

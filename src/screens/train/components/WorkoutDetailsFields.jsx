@@ -45,6 +45,7 @@ export function WorkoutDetailsFields({ form }) {
         name="note"
         component={TextField}
         label="Note"
+        placeholder="How it felt, or what to try next time"
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
