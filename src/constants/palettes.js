@@ -1,9 +1,9 @@
 // The camera, the comparison and badges on photos look the same in both schemes.
-const stageColors = { stage: '#000000', onStage: '#FFFFFF' };
+const mediaColors = { media: '#000000', onMedia: '#FFFFFF' };
 
 export const palettes = {
   light: {
-    ...stageColors,
+    ...mediaColors,
     page: '#F7F5FB',
     card: '#FFFFFF',
     inset: '#F1EEF8',
@@ -31,7 +31,7 @@ export const palettes = {
     shadow: '#1B16331F',
   },
   dark: {
-    ...stageColors,
+    ...mediaColors,
     page: '#110F22',
     card: '#1C1934',
     inset: '#272345',

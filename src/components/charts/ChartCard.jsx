@@ -3,8 +3,8 @@ import { AppText, Card, OverlineHeading, Row } from '../ui';
 
 const MIN_HEADING_WIDTH = 80;
 
-/** A label, an optional headline `figure` with its `unit`, a chart, then one `sentence`. */
-export function ChartCard({ label, figure, unit, trailing, sentence, children }) {
+/** A label, an optional headline `figure` with its `unit`, a chart, then a `caption`. */
+export function ChartCard({ label, figure, unit, trailing, caption, children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Card>
@@ -23,7 +23,7 @@ export function ChartCard({ label, figure, unit, trailing, sentence, children })
         {trailing}
       </Row>
       {children}
-      {sentence && <AppText color="muted">{sentence}</AppText>}
+      {caption && <AppText color="muted">{caption}</AppText>}
     </Card>
   );
 }

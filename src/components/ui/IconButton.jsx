@@ -15,9 +15,9 @@ const VARIANTS = {
     }),
   },
   filled: { color: 'onPrimary', getStyle: ({ primary }) => ({ backgroundColor: primary }) },
-  stage: {
-    color: 'onStage',
-    getStyle: ({ onStage }) => ({ backgroundColor: applyOpacity(onStage, 0.18) }),
+  media: {
+    color: 'onMedia',
+    getStyle: ({ onMedia }) => ({ backgroundColor: applyOpacity(onMedia, 0.18) }),
   },
   plain: { color: 'muted' },
 };

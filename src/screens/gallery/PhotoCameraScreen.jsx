@@ -4,9 +4,9 @@ import { Row } from '../../components/ui';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { CameraViewfinder } from './components/CameraViewfinder';
+import { MediaChip } from './components/MediaChip';
+import { MediaScreen } from './components/MediaScreen';
 import { PhotoImage } from './components/PhotoImage';
-import { StageChip } from './components/StageChip';
-import { StageScreen } from './components/StageScreen';
 
 const INITIAL_SETTINGS = { position: 'front', timerSeconds: 0, isGuideVisible: false };
 
@@ -43,19 +43,19 @@ export function PhotoCameraScreen({ navigation, route }) {
     );
   }
   return (
-    <StageScreen title="Use this photo?">
+    <MediaScreen title="Use this photo?">
       <View style={styles.image}>
         <PhotoImage draftUri={draftUri} label="The photo you just took" />
       </View>
       <Row gap="md" style={styles.buttons}>
-        <StageChip
+        <MediaChip
           icon="refresh"
           label="Retake"
           textVariant="row"
           onPress={() => setDraftUri(null)}
           style={styles.button}
         />
-        <StageChip
+        <MediaChip
           icon="checkmark"
           label="Use"
           textVariant="row"
@@ -64,7 +64,7 @@ export function PhotoCameraScreen({ navigation, route }) {
           style={styles.button}
         />
       </Row>
-    </StageScreen>
+    </MediaScreen>
   );
 }
 

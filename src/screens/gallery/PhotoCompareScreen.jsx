@@ -9,8 +9,8 @@ import { formatTimeBetween, hasSamePhase, suggestComparison } from '../../domain
 import { listViewablePhotos, matchesFilter } from '../../domain/photos/photo';
 import { ComparePane } from './components/ComparePane';
 import { Filmstrip } from './components/Filmstrip';
-import { StageChip } from './components/StageChip';
-import { StageScreen } from './components/StageScreen';
+import { MediaChip } from './components/MediaChip';
+import { MediaScreen } from './components/MediaScreen';
 
 const SIDE_NAMES = ['left', 'right'];
 
@@ -55,16 +55,16 @@ export function PhotoCompareScreen({ route }) {
   }
 
   return (
-    <StageScreen
+    <MediaScreen
       title="Compare"
-      actions={<StageChip icon="swap-horizontal" label="Swap" onPress={swapPhotos} />}
+      actions={<MediaChip icon="swap-horizontal" label="Swap" onPress={swapPhotos} />}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View accessible style={styles.text}>
-          <AppText variant="section" color="onStage" align="center" aria-live="polite">
+          <AppText variant="section" color="onMedia" align="center" aria-live="polite">
             {formatTimeBetween(left.takenAt, right.takenAt)}
           </AppText>
-          <AppText variant="caption" color="onStage" align="center" style={styles.secondary}>
+          <AppText variant="caption" color="onMedia" align="center" style={styles.secondary}>
             {describeMatch(left, right)}
           </AppText>
         </View>
@@ -83,13 +83,13 @@ export function PhotoCompareScreen({ route }) {
       <Row style={styles.toolbar}>
         <AppText
           variant="caption"
-          color="onStage"
+          color="onMedia"
           maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
           style={[styles.hint, styles.secondary]}
         >
           {`Choose the ${SIDE_NAMES[selectedIndex]} photo,\nor tap the other side.`}
         </AppText>
-        <StageChip
+        <MediaChip
           icon="funnel-outline"
           label="Matches"
           aria-label="Matches: same album and phase"
@@ -104,7 +104,7 @@ export function PhotoCompareScreen({ route }) {
         selectedId={pair[selectedIndex].id}
         onSelect={selectPhoto}
       />
-    </StageScreen>
+    </MediaScreen>
   );
 }
 

@@ -9,8 +9,8 @@ import Animated, {
 import { AppText } from '../../components/ui';
 import { formatFullDate } from '../../domain/dateFormats';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { MediaScreen } from './components/MediaScreen';
 import { PHOTO_ASPECT_RATIO, PhotoImage } from './components/PhotoImage';
-import { StageScreen } from './components/StageScreen';
 import { describePhoto } from './photoText';
 
 const MAX_SCALE = 5;
@@ -63,7 +63,7 @@ export function PhotoZoomScreen({ route }) {
   const { gesture, zoomStyle } = useZoomGesture(width);
 
   return (
-    <StageScreen title={formatFullDate(photo.takenAt)}>
+    <MediaScreen title={formatFullDate(photo.takenAt)}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
@@ -76,10 +76,10 @@ export function PhotoZoomScreen({ route }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <AppText variant="caption" color="onStage" align="center">
+      <AppText variant="caption" color="onMedia" align="center">
         Pinch or double-tap to zoom.
       </AppText>
-    </StageScreen>
+    </MediaScreen>
   );
 }
 

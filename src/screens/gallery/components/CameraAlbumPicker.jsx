@@ -5,7 +5,7 @@ import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { useAppStore } from '../../../context/StoreContext';
 import { listAlbums } from '../../../domain/photos/albums';
 import { describeAlbum } from '../photoText';
-import { StageChip } from './StageChip';
+import { MediaChip } from './MediaChip';
 
 export function CameraAlbumPicker({ value, onChange }) {
   const albums = useAppStore((state) => listAlbums(state.photos));
@@ -16,11 +16,11 @@ export function CameraAlbumPicker({ value, onChange }) {
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <AppText variant="overline" color="onStage" maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}>
+      <AppText variant="overline" color="onMedia" maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}>
         Album
       </AppText>
       {albums.map((album) => (
-        <StageChip
+        <MediaChip
           key={album}
           label={album}
           aria-label={describeAlbum(album)}

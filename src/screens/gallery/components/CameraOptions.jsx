@@ -1,4 +1,4 @@
-import { StageChip } from './StageChip';
+import { MediaChip } from './MediaChip';
 
 const NEXT_TIMER_SECONDS = { 0: 3, 3: 10, 10: 0 };
 
@@ -7,14 +7,14 @@ export function CameraOptions({ settings, hasGuide, onChange }) {
   const hasTimer = timerSeconds > 0;
   return (
     <>
-      <StageChip
+      <MediaChip
         icon="body-outline"
         label="Pose guide"
         isSelected={hasGuide && isGuideVisible}
         isDisabled={!hasGuide}
         onPress={() => onChange({ isGuideVisible: !isGuideVisible })}
       />
-      <StageChip
+      <MediaChip
         icon="timer-outline"
         label={hasTimer ? `${timerSeconds} s` : 'Off'}
         aria-label={`Self-timer: ${hasTimer ? `${timerSeconds} seconds` : 'off'}`}

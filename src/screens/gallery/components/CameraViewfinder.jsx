@@ -13,9 +13,9 @@ import { usePalette } from '../../../hooks/usePalette';
 import { useCountdown } from '../useCountdown';
 import { CameraAlbumPicker } from './CameraAlbumPicker';
 import { CameraOptions } from './CameraOptions';
+import { MediaScreen } from './MediaScreen';
 import { PhotoImage } from './PhotoImage';
 import { ShutterButton } from './ShutterButton';
-import { StageScreen } from './StageScreen';
 
 const CAMERA_ERROR_MESSAGE = 'The camera isn’t available. Close it and try again.';
 
@@ -57,7 +57,7 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
   }
 
   return (
-    <StageScreen
+    <MediaScreen
       actions={
         <CameraOptions settings={settings} hasGuide={Boolean(guidePhoto)} onChange={onChange} />
       }
@@ -80,7 +80,7 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
           <View style={[styles.countdown, { backgroundColor: palette.scrim }]}>
             <AppText
               variant="display"
-              color="onStage"
+              color="onMedia"
               aria-live="assertive"
               allowFontScaling={false}
               style={styles.countdownText}
@@ -100,13 +100,13 @@ export function CameraViewfinder({ settings, onChange, onCapture }) {
         <IconButton
           icon="camera-reverse"
           label={position === 'front' ? 'Use back camera' : 'Use front camera'}
-          variant="stage"
+          variant="media"
           isDisabled={isCapturing}
           onPress={() => onChange({ position: position === 'front' ? 'back' : 'front' })}
           style={styles.flipButton}
         />
       </View>
-    </StageScreen>
+    </MediaScreen>
   );
 }
 

@@ -21,13 +21,13 @@ export function ComparePane({ photo, sideName, isSelected, onPress }) {
       <View style={styles.image}>
         <PhotoImage localPath={photo.localPath} />
       </View>
-      <View style={[styles.selectionBar, isSelected && { backgroundColor: palette.onStage }]} />
-      <AppText variant="row" color="onStage" align="center">
+      <View style={[styles.selectionBar, isSelected && { backgroundColor: palette.onMedia }]} />
+      <AppText variant="row" color="onMedia" align="center">
         {formatFullDate(photo.takenAt)}
       </AppText>
       <Row gap="xs" style={styles.details}>
         {phaseStyle && <Icon name={phaseStyle.icon} size={13} color={phaseStyle.color} />}
-        <AppText variant="caption" color="onStage" numberOfLines={2} style={styles.caption}>
+        <AppText variant="caption" color="onMedia" numberOfLines={2} style={styles.caption}>
           {phaseStyle ? `${getSpokenPhaseName(photo.phase)} · ${photo.album}` : photo.album}
         </AppText>
       </Row>

@@ -22,12 +22,12 @@ export function Filmstrip({ photos, selectedId, onSelect }) {
         onPress={() => onSelect(photo)}
         style={styles.thumbnail}
       >
-        <View style={[styles.image, { borderColor: isSelected ? palette.onStage : palette.stage }]}>
+        <View style={[styles.image, { borderColor: isSelected ? palette.onMedia : palette.media }]}>
           <PhotoImage localPath={photo.localPath} isCropped style={!isSelected && styles.dimmed} />
         </View>
         <AppText
           variant="small"
-          color="onStage"
+          color="onMedia"
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit

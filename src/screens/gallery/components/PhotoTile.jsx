@@ -12,8 +12,8 @@ import { PhotoImage } from './PhotoImage';
 
 function TileBadge({ icon, label, isError = false, style }) {
   const palette = usePalette();
-  const backgroundColor = isError ? palette.danger : applyOpacity(palette.stage, 0.62);
-  const color = isError ? 'onPrimary' : 'onStage';
+  const backgroundColor = isError ? palette.danger : applyOpacity(palette.media, 0.62);
+  const color = isError ? 'onPrimary' : 'onMedia';
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={14} color={color} />}

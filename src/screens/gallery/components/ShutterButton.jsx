@@ -4,14 +4,14 @@ import { radii } from '../../../constants/layout';
 import { usePalette } from '../../../hooks/usePalette';
 
 export function ShutterButton({ isCountingDown, ...props }) {
-  const { onStage } = usePalette();
+  const { onMedia } = usePalette();
   return (
     <Touchable
       aria-label={isCountingDown ? 'Cancel timer' : 'Take photo'}
-      style={[styles.ring, { borderColor: onStage }]}
+      style={[styles.ring, { borderColor: onMedia }]}
       {...props}
     >
-      <View style={[isCountingDown ? styles.square : styles.disc, { backgroundColor: onStage }]} />
+      <View style={[isCountingDown ? styles.square : styles.disc, { backgroundColor: onMedia }]} />
     </Touchable>
   );
 }

@@ -60,7 +60,7 @@ export function CycleDayMoodCard({ days }) {
       figure={formatMean('mood', selectedDay.mean)}
       unit={`on day ${selectedDay.cycleDay}`}
       trailing={stepButtons}
-      sentence={describeDay(selectedDay, currentCycleDay)}
+      caption={describeDay(selectedDay, currentCycleDay)}
     >
       <ColumnChart
         bars={days.map((day) => buildBar(day, chosenIndex !== null && day !== selectedDay))}

@@ -38,7 +38,7 @@ export function MetricCard({ label, unit, summary }) {
       figure={count > 0 ? formatMean(metric, mean) : null}
       unit={unit}
       trailing={trailing}
-      sentence={describePattern(summary)}
+      caption={describePattern(summary)}
     >
       <PhaseChart summary={summary} />
     </ChartCard>

@@ -84,7 +84,7 @@ export function MoodGridCard({ summary }) {
   return (
     <ChartCard
       label="Mood, cycle by cycle"
-      sentence={`Averages, with the number of entries in brackets.${outlineNote}`}
+      caption={`Averages, with the number of entries in brackets.${outlineNote}`}
     >
       <View style={styles.grid}>
         <Row gap="xs" aria-hidden>

@@ -19,7 +19,7 @@ export function MoodOverviewCard({ summary }) {
   );
 
   return (
-    <ChartCard label="Mood by phase" trailing={patternsButton} sentence={describePattern(summary)}>
+    <ChartCard label="Mood by phase" trailing={patternsButton} caption={describePattern(summary)}>
       <PhaseChart summary={summary} />
     </ChartCard>
   );

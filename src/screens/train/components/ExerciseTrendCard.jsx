@@ -58,7 +58,7 @@ export function ExerciseTrendCard({ entries, metric }) {
       />
       <ChartCard
         label={METRIC_LABELS[metric]}
-        sentence={describeResult(selectedResult)}
+        caption={describeResult(selectedResult)}
         {...formatMeasurement(selectedResult.set, metric, weightUnit)}
       >
         <TrendChart

@@ -99,7 +99,7 @@ export function WeeklyCharts() {
         figure={formatNumber(selectedWeek.volume)}
         unit={`${unit} ${formatWeek(selectedWeek)}`}
         trailing={changePercentage !== 0 && <ChangeTag percentage={changePercentage} />}
-        sentence={describeVolume({ weeks, selectedWeek, averages, unit })}
+        caption={describeVolume({ weeks, selectedWeek, averages, unit })}
       >
         <ColumnChart bars={volumeBars} onSelect={selectWeek} />
       </ChartCard>
@@ -107,7 +107,7 @@ export function WeeklyCharts() {
         label="Sessions per week"
         figure={hasCountLabels ? null : String(selectedWeek.workoutCount)}
         unit={formatWeek(selectedWeek)}
-        sentence={averages && `You average ${formatNumber(averages.workoutCount, 1)} a week.`}
+        caption={averages && `You average ${formatNumber(averages.workoutCount, 1)} a week.`}
       >
         <ColumnChart bars={countBars} height={44} onSelect={selectWeek} />
       </ChartCard>

@@ -5,8 +5,8 @@ import { applyOpacity } from '../../../constants/palettes';
 import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { usePalette } from '../../../hooks/usePalette';
 
-/** A button or a toggle on a `StageScreen`. */
-export function StageChip({
+/** A button or a toggle on a `MediaScreen`. */
+export function MediaChip({
   label,
   icon,
   isSelected,
@@ -15,8 +15,8 @@ export function StageChip({
   style,
   ...props
 }) {
-  const backgroundColor = applyOpacity(usePalette().onStage, isFilled ? 1 : 0.18);
-  const color = isFilled ? 'stage' : 'onStage';
+  const backgroundColor = applyOpacity(usePalette().onMedia, isFilled ? 1 : 0.18);
+  const color = isFilled ? 'media' : 'onMedia';
   return (
     <Touchable
       aria-label={label}

@@ -8,11 +8,11 @@ import { GRAPHIC_MAX_FONT_SCALE } from '../../../constants/typography';
 import { usePalette } from '../../../hooks/usePalette';
 
 /** The black frame of the camera, the enlarged photo and the comparison. */
-export function StageScreen({ title, actions, children }) {
+export function MediaScreen({ title, actions, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const frameStyle = {
-    backgroundColor: usePalette().stage,
+    backgroundColor: usePalette().media,
     paddingTop: insets.top + spacing.sm,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
@@ -24,14 +24,14 @@ export function StageScreen({ title, actions, children }) {
         <IconButton
           icon="close"
           label="Close"
-          variant="stage"
+          variant="media"
           onPress={() => navigation.goBack()}
         />
         <View style={styles.title}>
           {title && (
             <AppText
               variant="section"
-              color="onStage"
+              color="onMedia"
               role="heading"
               numberOfLines={1}
               maxFontSizeMultiplier={GRAPHIC_MAX_FONT_SCALE}
