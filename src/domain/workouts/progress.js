@@ -2,7 +2,7 @@ import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates';
 import { memoizeByReference } from '../memoizeByReference';
 import { listRecordsBetween } from '../monthlyRecords';
 import { calculateMean, calculateSum } from '../numbers';
-import { findBestResult } from './records';
+import { findBestResult } from './personalRecords';
 import { calculateVolume } from './volume';
 
 const MAX_TREND_POINT_COUNT = 30;

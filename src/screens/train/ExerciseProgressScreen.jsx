@@ -15,7 +15,7 @@ import { useAppStore } from '../../context/StoreContext';
 import { formatFullDate, formatRelativeDate } from '../../domain/dateFormats';
 import { describeExercise } from '../../domain/workouts/exercises';
 import { listEntriesByMonth } from '../../domain/workouts/history';
-import { listExerciseRecords } from '../../domain/workouts/records';
+import { listExerciseRecords } from '../../domain/workouts/personalRecords';
 import { formatSet } from '../../domain/workouts/workoutFormats';
 import { useToday } from '../../hooks/useToday';
 import { CustomExerciseButtons } from './components/CustomExerciseButtons';

@@ -6,13 +6,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { describeExercise, listExercises } from '../../domain/workouts/exercises';
 import { listEntriesByMonth, listLoggedExerciseIds } from '../../domain/workouts/history';
-import { findHeadlineRecord } from '../../domain/workouts/records';
+import { findPrimaryRecord } from '../../domain/workouts/personalRecords';
 import { ExerciseSearchList } from './components/ExerciseSearchList';
 import { describeRecord } from './metricText';
 
 function ExerciseRecordRow({ exercise, workouts }) {
   const navigation = useNavigation();
-  const record = findHeadlineRecord(exercise, listEntriesByMonth(workouts, exercise.id));
+  const record = findPrimaryRecord(exercise, listEntriesByMonth(workouts, exercise.id));
   return (
     <ListRow
       title={exercise.name}

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../domain/numbers';
-import { measureSet } from '../../domain/workouts/records';
+import { measureSet } from '../../domain/workouts/personalRecords';
 import { formatSet } from '../../domain/workouts/workoutFormats';
 
 export const METRIC_LABELS = {

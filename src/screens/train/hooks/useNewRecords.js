@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useAppStore } from '../../../context/StoreContext';
-import { listNewRecords } from '../../../domain/workouts/records';
+import { listNewRecords } from '../../../domain/workouts/personalRecords';
 
 const NO_WORKOUTS = {};
 

@@ -8,7 +8,12 @@ import {
   SQUAT,
 } from '../../../test/workoutBuilders';
 import { listEntriesByMonth } from './history';
-import { findHeadlineRecord, listExerciseRecords, listNewRecords, measureSet } from './records';
+import {
+  findPrimaryRecord,
+  listExerciseRecords,
+  listNewRecords,
+  measureSet,
+} from './personalRecords';
 
 function listRecordMetrics(workout, ...otherWorkouts) {
   const workouts = buildWorkoutCollection(workout, ...otherWorkouts);
@@ -90,15 +95,15 @@ describe('listExerciseRecords', () => {
   });
 });
 
-describe('findHeadlineRecord', () => {
+describe('findPrimaryRecord', () => {
   it('selects the heaviest set over a higher estimate', () => {
     const sets = [buildSet(SQUAT, 50, 12), buildSet(SQUAT, 55, 1)];
     const workouts = buildWorkoutCollection(buildWorkout('2027-01-05', sets));
 
-    expect(findHeadlineRecord(SQUAT, listEntriesByMonth(workouts, SQUAT.id)).set.weight).toBe(55);
+    expect(findPrimaryRecord(SQUAT, listEntriesByMonth(workouts, SQUAT.id)).set.weight).toBe(55);
   });
 
   it('returns null for an exercise without sets', () => {
-    expect(findHeadlineRecord(SQUAT, [])).toBeNull();
+    expect(findPrimaryRecord(SQUAT, [])).toBeNull();
   });
 });

@@ -94,7 +94,7 @@ export function listExerciseRecords(exercise, entriesByMonth) {
 }
 
 /** Returns the one record that a list shows: a lifted result, not an estimate. Null without sets. */
-export function findHeadlineRecord(exercise, entriesByMonth) {
+export function findPrimaryRecord(exercise, entriesByMonth) {
   if (entriesByMonth.length === 0) {
     return null;
   }
