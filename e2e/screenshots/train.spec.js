@@ -47,7 +47,7 @@ test('train first workout', async ({ app }) => {
   await app.pressControl('checkbox', 'Back squat');
   await app.captureScreen('train-picker', 'Add 1 exercise');
   await app.fillField('Search exercises', 'Sled push on the long turf track by the windows');
-  await app.captureScreen('train-picker-empty', 'No exercise found');
+  await app.captureScreen('train-picker-empty', 'No exercises found');
   await app.pressButton('Create exercise');
   await app.captureScreen('train-exercise-editor', 'New exercise');
   await app.pressButton('Save');

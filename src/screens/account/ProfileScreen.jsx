@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { GramFields } from '../../components/meals/GramFields';
 import { MACRO_STYLES } from '../../components/meals/macroStyles';
 import {
   AppText,
   Card,
-  ColumnRow,
   EditorHeader,
   FormField,
   NumberField,
@@ -36,6 +36,8 @@ const LENGTH_FIELDS = [
     ...PERIOD_LENGTH_RANGE,
   },
 ];
+
+const GRAM_FIELDS = MACRO_STYLES.map(({ targetField, label }) => ({ name: targetField, label }));
 
 const WEIGHT_UNIT_OPTIONS = [
   { value: 'kg', label: 'Kilograms' },
@@ -101,20 +103,7 @@ export function ProfileScreen() {
           unit="kcal"
           isInteger
         />
-        <ColumnRow minColumnWidth={72}>
-          {MACRO_STYLES.map(({ targetField, label }, index) => (
-            <FormField
-              key={targetField}
-              form={form}
-              name={targetField}
-              nextName={MACRO_STYLES[index + 1]?.targetField}
-              component={NumberField}
-              label={label}
-              unit="g"
-              isInteger
-            />
-          ))}
-        </ColumnRow>
+        <GramFields form={form} fields={GRAM_FIELDS} isInteger />
       </SettingsCard>
       <SettingsCard
         title="Your typical cycle"

@@ -22,6 +22,8 @@ describe('ProfileScreen', () => {
     await fillField('Protein', '1e3');
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 1 to 999.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Protein: Enter a whole number from 1 to 999.',
+    );
   });
 });

@@ -12,7 +12,7 @@ import { useOnboardingCompletion } from './useOnboardingCompletion';
 function describeFirstPeriod({ startDate, avgPeriodLength, today }) {
   const endDate = getInitialEndDate({ cycles: [], profile: { avgPeriodLength }, startDate, today });
   return endDate
-    ? `We’ll log your last period as ${formatDateRange(startDate, endDate).replaceAll(' ', '\u00a0')}. You can change that on the Cycle tab.`
+    ? `We’ll log your last period as ${formatDateRange(startDate, endDate).replace(/(\d) /g, '$1\u00a0')}. You can change that on the Cycle tab.`
     : `We’ll log your period from ${formatShortDate(startDate)} as ongoing until you end it.`;
 }
 

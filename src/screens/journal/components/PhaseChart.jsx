@@ -49,7 +49,7 @@ export function PhaseChart({ summary }) {
         height={count > 0 ? CHART_HEIGHT : EMPTY_CHART_HEIGHT}
         maxValue={metric === 'mood' ? MAX_MOOD : undefined}
       />
-      <EstimateFootnote prefix={isNarrow && '(Number of records) · '} />
+      <EstimateFootnote prefix={isNarrow && 'Counts in brackets · '} />
     </View>
   );
 }

@@ -57,7 +57,7 @@ export function ExerciseSearchList({
   };
   const emptyMessage = muscleGroup
     ? `Nothing matches under ${muscleGroup}. Try All, or create your own.`
-    : 'Try another name, or create it as your own.';
+    : 'Try another name, or create your own.';
 
   function renderItem({ item, index }) {
     return (
@@ -97,7 +97,7 @@ export function ExerciseSearchList({
         ListEmptyComponent={
           <EmptyState
             icon="search"
-            title="No exercise found"
+            title="No exercises found"
             message={emptyMessage}
             action={createAction}
           />

@@ -47,7 +47,7 @@ export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
+  row: { paddingVertical: spacing.md, rowGap: spacing.sm },
   // On one line the titles take the spare width; on two, the controls span the second line.
   titles: { flexGrow: 100 },
   controls: {

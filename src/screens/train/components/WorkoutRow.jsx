@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, IconTile, Row, Touchable } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
@@ -12,6 +12,8 @@ import { formatMinutes } from '../../../domain/workouts/workoutFormats';
 import { useToday } from '../../../hooks/useToday';
 import { useNewRecords } from '../hooks/useNewRecords';
 import { useWeightUnit } from '../hooks/useWeightUnit';
+
+const MIN_NAME_WIDTH = 84;
 
 function WorkoutIcon({ workout }) {
   const recordCount = useNewRecords(workout).length;
@@ -27,6 +29,7 @@ function WorkoutIcon({ workout }) {
 
 export const WorkoutRow = memo(function WorkoutRow({ workout }) {
   const navigation = useNavigation();
+  const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const today = useToday();
   const weightUnit = useWeightUnit();
   const volume = getWorkoutVolumes(workout)[weightUnit];
@@ -44,7 +47,7 @@ export const WorkoutRow = memo(function WorkoutRow({ workout }) {
       <WorkoutIcon workout={workout} />
       <View style={styles.text}>
         <Row isSpread style={styles.heading}>
-          <AppText variant="row" numberOfLines={2} style={styles.name}>
+          <AppText variant="row" numberOfLines={3} style={[styles.name, { flexBasis }]}>
             {workout.name}
           </AppText>
           <PhaseChip phase={workout.phase} />
@@ -61,5 +64,5 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   heading: { rowGap: 2 },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1 },
 });
