@@ -37,6 +37,12 @@ export async function createAppDriver(page) {
     return page.getByRole(role, { name, exact: true }).first().click();
   }
 
+  async function pressButtons(...names) {
+    for (const name of names) {
+      await pressControl('button', name);
+    }
+  }
+
   /** Drags from the center of `locator` to the left edge of the screen. */
   async function swipeLeft(locator) {
     const { x, y, width, height } = await locator.boundingBox();
@@ -84,6 +90,7 @@ export async function createAppDriver(page) {
     setMode,
     pressControl,
     pressButton: (name) => pressControl('button', name),
+    pressButtons,
     openTab: (name) => pressControl('tab', name),
     swipeLeft,
     fillField,

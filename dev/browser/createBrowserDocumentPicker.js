@@ -1,4 +1,4 @@
-function describeFile(file) {
+function createPickedDocument(file) {
   return { name: file.name, size: file.size, readText: () => file.text(), async deleteCopy() {} };
 }
 
@@ -8,7 +8,7 @@ export function createBrowserDocumentPicker() {
     return new Promise((resolve) => {
       const input = document.createElement('input');
       input.type = 'file';
-      input.addEventListener('change', () => resolve(describeFile(input.files[0])));
+      input.addEventListener('change', () => resolve(createPickedDocument(input.files[0])));
       input.addEventListener('cancel', () => resolve(null));
       input.click();
     });

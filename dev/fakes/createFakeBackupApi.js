@@ -20,7 +20,7 @@ export function createFakeBackupApi() {
     if (failureKind) {
       throw new BackupError(failureKind, { status: STATUS_BY_FAILURE_KIND[failureKind] });
     }
-    rejectUnless(TOKEN_PATTERN.test(token), 401);
+    assertRequestCondition(TOKEN_PATTERN.test(token), 401);
     if (!photosByToken.has(token)) {
       photosByToken.set(token, new Map());
     }
@@ -54,7 +54,7 @@ export function createFakeBackupApi() {
     async downloadPhoto(token, photoId) {
       const photos = getDevicePhotos(token);
       validatePhotoId(photoId);
-      rejectUnless(photos.has(photoId), 404);
+      assertRequestCondition(photos.has(photoId), 404);
       return new Uint8Array(photos.get(photoId).bytes);
     },
 
@@ -66,18 +66,18 @@ export function createFakeBackupApi() {
 
 function validateMetadata({ id, takenAt, album, phase, size }) {
   validatePhotoId(id);
-  rejectUnless(moment(takenAt, 'YYYY-MM-DD', true).isValid(), 422);
-  rejectUnless([...album].length <= MAX_ALBUM_LENGTH, 422);
-  rejectUnless(PHASES.includes(phase), 422);
-  rejectUnless(size > 0, 422);
-  rejectUnless(size <= MAX_PHOTO_BYTES, 413);
+  assertRequestCondition(moment(takenAt, 'YYYY-MM-DD', true).isValid(), 422);
+  assertRequestCondition([...album].length <= MAX_ALBUM_LENGTH, 422);
+  assertRequestCondition(PHASES.includes(phase), 422);
+  assertRequestCondition(size > 0, 422);
+  assertRequestCondition(size <= MAX_PHOTO_BYTES, 413);
 }
 
 function validatePhotoId(photoId) {
-  rejectUnless(UUID_PATTERN.test(photoId), 422);
+  assertRequestCondition(UUID_PATTERN.test(photoId), 422);
 }
 
-function rejectUnless(condition, status) {
+function assertRequestCondition(condition, status) {
   if (!condition) {
     throw new BackupError('rejected', { status });
   }

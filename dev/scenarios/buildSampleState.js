@@ -1,11 +1,11 @@
 import { createPhaseLookup } from '../../src/domain/cycle/phase';
 import { addDays, toInstant, toLocalDate } from '../../src/domain/dates';
 import { DEFAULT_PROFILE } from '../../src/domain/profile';
+import { buildSampleJournal } from './buildSampleJournal';
+import { buildSampleMeals } from './buildSampleMeals';
+import { buildSamplePhotos } from './buildSamplePhotos';
+import { buildSampleWorkouts } from './buildSampleWorkouts';
 import { createRandom } from './createRandom';
-import { buildSampleJournal } from './sampleJournal';
-import { buildSampleMeals } from './sampleMeals';
-import { buildSamplePhotos } from './samplePhotos';
-import { buildSampleWorkouts } from './sampleWorkouts';
 
 const SIX_MONTHS_DAY_COUNT = 183;
 

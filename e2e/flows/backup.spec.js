@@ -8,7 +8,7 @@ import {
   submitRecoveryCode,
   takePhoto,
   turnOnBackup,
-} from '../gallerySteps';
+} from '../steps/gallery';
 
 // The start-of-image marker and the JFIF header.
 const JPEG_HEADER = Buffer.from('ffd8ffe000104a464946', 'hex');
@@ -44,9 +44,7 @@ test('photos are backed up encrypted, restored byte for byte and deleted', async
   await app.loadScenario('proEmpty');
   await app.pressButton('Gallery');
   await takePhoto(app);
-  for (const name of ['Add photo', /^Photo library/, 'Save']) {
-    await app.pressButton(name);
-  }
+  await app.pressButtons('Add photo', /^Photo library/, 'Save');
   await app.getText('Compare').waitFor();
   await app.pressButton('Back');
   await app.setMode('network', 'offline');
@@ -79,9 +77,7 @@ test('photos are backed up encrypted, restored byte for byte and deleted', async
   await expect(newApp.getText('The old backup was deleted.')).toBeVisible();
   expect(readServerFiles()).toHaveLength(2);
 
-  for (const name of ['Back', /^Gallery/, /^9 Jan 2027/, 'Delete photo', 'Delete']) {
-    await newApp.pressButton(name);
-  }
+  await newApp.pressButtons('Back', /^Gallery/, /^9 Jan 2027/, 'Delete photo', 'Delete');
   await expect(() => expect(readServerFiles()).toHaveLength(1)).toPass();
   expect(await readPhoneFiles(newPage)).toHaveLength(1);
   await newPage.context().close();

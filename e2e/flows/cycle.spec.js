@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { test } from '../appFixture';
+import { acceptDisclaimer } from '../steps/navigation';
 
 test('onboarding and a purchase survive a reload', async ({ app, page }) => {
   await app.loadScenario('fresh');
-  await app.pressControl('checkbox', 'I understand and accept');
-  await app.pressButton('Get started');
+  await acceptDisclaimer(app);
   await app.pressButton('Thursday, 7 January');
   await app.pressButton('Continue');
   await app.pressButton('Continue');

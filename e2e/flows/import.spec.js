@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { test } from '../appFixture';
-import { chooseFile, downloadExport, getFixturePath, openAccountRow } from '../importSteps';
+import { chooseFile, downloadExport, getFixturePath } from '../steps/dataTransfer';
+import { acceptDisclaimer, openAccountRow } from '../steps/navigation';
 
 function readRecords(filePath) {
   const { cycles, exercises, routines, workouts, meals, journalEntries } = JSON.parse(
@@ -25,8 +26,7 @@ test('an export restores every record after Delete all data', async ({ app, page
   await app.pressButton('Import');
   await app.pressButton('Continue');
   await page.reload();
-  await app.pressControl('checkbox', 'I understand and accept');
-  await app.pressButton('Get started');
+  await acceptDisclaimer(app);
   await app.pressButton('Not now');
   await openAccountRow(app, 'Export data');
 

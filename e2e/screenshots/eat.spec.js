@@ -1,9 +1,5 @@
 import { test } from '../appFixture';
-
-async function openEatTab(app, scenarioName, options) {
-  await app.loadScenario(scenarioName, options);
-  await app.openTab('Eat');
-}
+import { openScenarioTab } from '../steps/navigation';
 
 test('eat day and ideas', async ({ app }) => {
   await app.loadScenario('pro', { now: '2027-01-09T21:00' });
@@ -24,7 +20,7 @@ test('eat day and ideas', async ({ app }) => {
 });
 
 test('eat form and food search', async ({ app }) => {
-  await openEatTab(app, 'pro');
+  await openScenarioTab(app, 'Eat', 'pro');
   await app.pressButton('Add meal');
   await app.captureScreen('eat-form', 'Recent and frequent');
   await app.fillField('Search foods', 'xylophone');
@@ -43,7 +39,7 @@ test('eat form and food search', async ({ app }) => {
 });
 
 test('eat empty and form errors', async ({ app }) => {
-  await openEatTab(app, 'noCycle');
+  await openScenarioTab(app, 'Eat', 'noCycle');
   await app.captureScreen('eat-empty', 'No meals logged');
   await app.scrollToText('Inspiration');
   await app.captureScreen('eat-ideas-no-cycle', 'Ideas from every phase');
@@ -56,12 +52,12 @@ test('eat empty and form errors', async ({ app }) => {
 });
 
 test('eat free', async ({ app }) => {
-  await openEatTab(app, 'free');
+  await openScenarioTab(app, 'Eat', 'free');
   await app.captureScreen('eat-free', 'See Pro plans');
 });
 
 test('eat lapsed', async ({ app }) => {
-  await openEatTab(app, 'lapsed');
+  await openScenarioTab(app, 'Eat', 'lapsed');
   await app.captureScreen('eat-lapsed', 'Add meal');
   await app.pressButton(/, Lunch, 12:/);
   await app.captureScreen('eat-lapsed-meal', 'Delete meal');

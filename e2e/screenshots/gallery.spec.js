@@ -5,7 +5,7 @@ import {
   submitRecoveryCode,
   takePhoto,
   turnOnBackup,
-} from '../gallerySteps';
+} from '../steps/gallery';
 
 const PHOTO_URL_PATTERN = /\/photos\/[0-9a-f-]{36}$/;
 
@@ -62,9 +62,7 @@ test('gallery detail and comparison', async ({ app }) => {
 
 test('gallery long content', async ({ app }) => {
   await app.loadScenario('proTenYears');
-  for (const name of ['Gallery', /^9 Jan 2027/, 'Edit', 'New album']) {
-    await app.pressButton(name);
-  }
+  await app.pressButtons('Gallery', /^9 Jan 2027/, 'Edit', 'New album');
   await app.fillField('Album name', 'Shoulders and upper back, утро, 鏡の前で撮影');
   await app.fillField('Note', 'Same spot by the window, before breakfast. '.repeat(11));
   await app.pressButton('Save');

@@ -1,6 +1,7 @@
 import { test } from '../appFixture';
-import { openBackupScreen, readRecoveryCode, turnOnBackup } from '../gallerySteps';
-import { chooseFile, downloadExport, getFixturePath, openAccountRow } from '../importSteps';
+import { chooseFile, downloadExport, getFixturePath } from '../steps/dataTransfer';
+import { openBackupScreen, readRecoveryCode, turnOnBackup } from '../steps/gallery';
+import { openAccountRow } from '../steps/navigation';
 
 /** Holds the next call of a service's method, and resolves to a function that releases it. */
 async function deferNextCall(page, serviceName, methodName) {

@@ -1,9 +1,5 @@
 import { test } from '../appFixture';
-
-async function openJournal(app, scenarioName) {
-  await app.loadScenario(scenarioName);
-  await app.openTab('Journal');
-}
+import { openScenarioTab } from '../steps/navigation';
 
 async function captureSection(app, name, heading) {
   await app.scrollToText(heading);
@@ -11,7 +7,7 @@ async function captureSection(app, name, heading) {
 }
 
 test('journal first entry', async ({ app }) => {
-  await openJournal(app, 'proEmpty');
+  await openScenarioTab(app, 'Journal', 'proEmpty');
   await app.captureScreen('journal-empty', 'No entries yet');
   await app.pressButton('Write today’s entry');
   await app.pressButton('Save');
@@ -33,7 +29,7 @@ test('journal first entry', async ({ app }) => {
 });
 
 test('journal six months', async ({ app }) => {
-  await openJournal(app, 'pro');
+  await openScenarioTab(app, 'Journal', 'pro');
   await app.captureScreen('journal-six-months', 'Mood by phase');
   await captureSection(app, 'journal-list', 'January 2027');
   await app.pressButton('Search journal');
@@ -44,7 +40,7 @@ test('journal six months', async ({ app }) => {
 });
 
 test('patterns six months', async ({ app }) => {
-  await openJournal(app, 'pro');
+  await openScenarioTab(app, 'Journal', 'pro');
   await app.pressButton('All patterns');
   await app.captureScreen('patterns', 'What repeats for you');
   await captureSection(app, 'patterns-days', 'Mood by cycle day');
@@ -54,24 +50,24 @@ test('patterns six months', async ({ app }) => {
 });
 
 test('journal free', async ({ app }) => {
-  await openJournal(app, 'free');
+  await openScenarioTab(app, 'Journal', 'free');
   await app.captureScreen('journal-free', 'See Pro plans');
 });
 
 test('journal lapsed', async ({ app }) => {
-  await openJournal(app, 'lapsed');
+  await openScenarioTab(app, 'Journal', 'lapsed');
   await app.captureScreen('journal-lapsed', 'Mood by phase');
   await app.pressButton(/^\w+, \d January\./);
   await app.captureScreen('journal-editor-lapsed', 'Anything else?');
 });
 
 test('journal late', async ({ app }) => {
-  await openJournal(app, 'late');
+  await openScenarioTab(app, 'Journal', 'late');
   await app.captureScreen('journal-late', 'Mood by phase');
 });
 
 test('journal without a cycle', async ({ app }) => {
-  await openJournal(app, 'noCycle');
+  await openScenarioTab(app, 'Journal', 'noCycle');
   await app.pressButton('See patterns');
   await app.captureScreen('patterns-no-cycle', 'Patterns start with a period');
 });

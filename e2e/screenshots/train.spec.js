@@ -1,13 +1,9 @@
 import { expect } from '@playwright/test';
 import { test } from '../appFixture';
-
-async function openTrain(app, scenarioName, options) {
-  await app.loadScenario(scenarioName, options);
-  await app.openTab('Train');
-}
+import { openScenarioTab } from '../steps/navigation';
 
 test('train overview', async ({ app }) => {
-  await openTrain(app, 'pro');
+  await openScenarioTab(app, 'Train', 'pro');
   await app.captureScreen('train-overview', 'Weekly volume');
   await app.scrollToText('Sessions per week');
   await app.captureScreen('train-history', 'January 2027');
@@ -25,17 +21,17 @@ test('train overview', async ({ app }) => {
 });
 
 test('train free', async ({ app }) => {
-  await openTrain(app, 'free');
+  await openScenarioTab(app, 'Train', 'free');
   await app.captureScreen('train-free', 'See Pro plans');
 });
 
 test('train lapsed', async ({ app }) => {
-  await openTrain(app, 'lapsed');
+  await openScenarioTab(app, 'Train', 'lapsed');
   await app.captureScreen('train-lapsed', 'Weekly volume');
 });
 
 test('train first workout', async ({ app }) => {
-  await openTrain(app, 'proEmpty');
+  await openScenarioTab(app, 'Train', 'proEmpty');
   await app.captureScreen('train-empty', 'No workouts yet');
   await app.pressButton('Create routine');
   await app.captureScreen('train-routine-empty', 'New routine');
@@ -58,7 +54,7 @@ test('train first workout', async ({ app }) => {
 });
 
 test('train session', async ({ app }) => {
-  await openTrain(app, 'pro', { modes: { notifications: 'denied' } });
+  await openScenarioTab(app, 'Train', 'pro', { modes: { notifications: 'denied' } });
   await app.pressButton('Start routine Lower body');
   await app.fillField('Back squat set 1 weight in kg', '52.5');
   await app.pressControl('checkbox', 'Log Back squat set 1');
@@ -83,7 +79,7 @@ test('train session', async ({ app }) => {
 });
 
 test('train session after expiry', async ({ app, page }) => {
-  await openTrain(app, 'pro');
+  await openScenarioTab(app, 'Train', 'pro');
   await app.pressButton('Start routine Upper body');
   await app.pressControl('checkbox', 'Log Bench press set 1');
   await page.evaluate(() => {
@@ -95,7 +91,7 @@ test('train session after expiry', async ({ app, page }) => {
 });
 
 test('train swipe to delete', async ({ app, page }) => {
-  await openTrain(app, 'pro');
+  await openScenarioTab(app, 'Train', 'pro');
   await app.pressButton('Start routine Lower body');
   const checkbox = page.getByRole('checkbox', { name: 'Log Back squat set 4' });
   const { x, y } = await checkbox.boundingBox();
@@ -108,7 +104,7 @@ test('train swipe to delete', async ({ app, page }) => {
 });
 
 test('train ten years', async ({ app }) => {
-  await openTrain(app, 'proTenYears');
+  await openScenarioTab(app, 'Train', 'proTenYears');
   await app.pressControl('radio', '1 year');
   await app.captureScreen('train-year', 'Weekly volume');
   await app.pressButton('Records');

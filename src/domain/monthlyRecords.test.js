@@ -8,16 +8,16 @@ import {
   saveRecord,
 } from './monthlyRecords';
 
-const decemberRecord = { id: 'a', date: '2026-12-31' };
-const earlyJanuaryRecord = { id: 'b', date: '2027-01-02' };
-const lateJanuaryRecord = { id: 'c', date: '2027-01-08' };
-const collection = addRecords({}, [lateJanuaryRecord, decemberRecord, earlyJanuaryRecord]);
+const DECEMBER_RECORD = { id: 'a', date: '2026-12-31' };
+const EARLY_JANUARY_RECORD = { id: 'b', date: '2027-01-02' };
+const LATE_JANUARY_RECORD = { id: 'c', date: '2027-01-08' };
+const COLLECTION = addRecords({}, [LATE_JANUARY_RECORD, DECEMBER_RECORD, EARLY_JANUARY_RECORD]);
 
 describe('addRecords', () => {
   it('groups records by month in date order', () => {
-    expect(collection).toEqual({
-      '2026-12': [decemberRecord],
-      '2027-01': [earlyJanuaryRecord, lateJanuaryRecord],
+    expect(COLLECTION).toEqual({
+      '2026-12': [DECEMBER_RECORD],
+      '2027-01': [EARLY_JANUARY_RECORD, LATE_JANUARY_RECORD],
     });
   });
 
@@ -28,53 +28,53 @@ describe('addRecords', () => {
 
 describe('saveRecord', () => {
   it('keeps one record when it is saved twice', () => {
-    expect(saveRecord(collection, decemberRecord)).toEqual(collection);
+    expect(saveRecord(COLLECTION, DECEMBER_RECORD)).toEqual(COLLECTION);
   });
 
   it('moves a redated record to its new month', () => {
-    const result = saveRecord(collection, { id: 'a', date: '2026-11-30' }, decemberRecord);
+    const result = saveRecord(COLLECTION, { id: 'a', date: '2026-11-30' }, DECEMBER_RECORD);
 
     expect(Object.keys(result).sort()).toEqual(['2026-11', '2027-01']);
   });
 
   it('keeps the references of other months', () => {
-    expect(saveRecord(collection, lateJanuaryRecord)['2026-12']).toBe(collection['2026-12']);
+    expect(saveRecord(COLLECTION, LATE_JANUARY_RECORD)['2026-12']).toBe(COLLECTION['2026-12']);
   });
 });
 
 describe('removeRecord', () => {
   it('removes a month that becomes empty', () => {
-    expect(Object.keys(removeRecord(collection, decemberRecord))).toEqual(['2027-01']);
+    expect(Object.keys(removeRecord(COLLECTION, DECEMBER_RECORD))).toEqual(['2027-01']);
   });
 });
 
 describe('findRecord', () => {
   it('finds a record in an older month', () => {
-    expect(findRecord(collection, 'a')).toBe(decemberRecord);
+    expect(findRecord(COLLECTION, 'a')).toBe(DECEMBER_RECORD);
   });
 
   it('returns null for an unknown id', () => {
-    expect(findRecord(collection, 'z')).toBeNull();
+    expect(findRecord(COLLECTION, 'z')).toBeNull();
   });
 });
 
 describe('listRecords', () => {
   it('returns the newest record first', () => {
-    expect(listRecords(collection).map(({ id }) => id)).toEqual(['c', 'b', 'a']);
+    expect(listRecords(COLLECTION).map(({ id }) => id)).toEqual(['c', 'b', 'a']);
   });
 });
 
 describe('listRecordsBetween', () => {
   it('includes both bounds', () => {
-    expect(listRecordsBetween(collection, '2026-12-31', '2027-01-02')).toEqual([
-      decemberRecord,
-      earlyJanuaryRecord,
+    expect(listRecordsBetween(COLLECTION, '2026-12-31', '2027-01-02')).toEqual([
+      DECEMBER_RECORD,
+      EARLY_JANUARY_RECORD,
     ]);
   });
 });
 
 describe('mapRecords', () => {
   it('returns the same collection if no record changes', () => {
-    expect(mapRecords(collection, (record) => record)).toBe(collection);
+    expect(mapRecords(COLLECTION, (record) => record)).toBe(COLLECTION);
   });
 });

@@ -1,8 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { buildState } from '../../test/builders';
-import { advanceTime, fillField, launchApp, pressButton, renderApp } from '../../test/renderApp';
-import { createTestServices } from '../../test/testStore';
+import { buildState } from '../../test/builders/state';
+import {
+  advanceTime,
+  launchApp,
+  pressSystemBack,
+  renderApp,
+  setAppStatus,
+} from '../../test/drivers/app';
+import { fillField, pressButton } from '../../test/drivers/controls';
+import { renderProfile } from '../../test/drivers/flows';
+import { createTestServices } from '../../test/drivers/services';
 
 const LOCKED_STATE = buildState({ isAppLockEnabled: true });
 const CORRUPT_VALUES = { 'phasewell:meals:2026-11': '[{"id":' };
@@ -19,15 +27,9 @@ async function launchWithFailedPrompt({
   return services;
 }
 
-async function setAppStatus(services, status) {
-  await act(async () => services.appState.setStatus(status));
-}
-
 /** Leaves the Profile form with a change and its dialog open, then returns after a minute. */
 async function lockAboveDialog() {
-  const services = await renderApp({ state: LOCKED_STATE });
-  await pressButton('Account');
-  await pressButton(/^Profile/);
+  const services = await renderProfile({ state: LOCKED_STATE });
   await fillField('Protein', '123');
   await pressButton('Back');
   services.deviceAuthentication.setMode('failed');
@@ -89,7 +91,7 @@ describe('AppLockGate', () => {
 
   it('keeps a back press from the dialog beneath', async () => {
     const services = await lockAboveDialog();
-    await act(async () => services.backButton.pressBack());
+    await pressSystemBack(services);
     await pressButton('Unlock');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

@@ -1,28 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, fillField, pressButton, renderApp } from '../../test/renderApp';
-
-async function openProfile() {
-  const services = await renderApp();
-  await pressButton('Account');
-  await pressButton(/^Profile/);
-  return services;
-}
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../test/drivers/app';
+import { doubleTapButton, fillField, pressButton } from '../../test/drivers/controls';
+import { renderProfile } from '../../test/drivers/flows';
 
 describe('AppShell', () => {
   it('closes one screen on a double tap of Back', async () => {
-    await openProfile();
-    const backButton = screen.getByRole('button', { name: 'Back' });
-    act(() => {
-      fireEvent.press(backButton);
-      fireEvent.press(backButton);
-    });
-    await advanceTime();
+    await renderProfile();
+    await doubleTapButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Account' })).toBeOnTheScreen();
   });
 
   it('moves the screen reader to the title of a dialog', async () => {
-    const { screenReader } = await openProfile();
+    const { screenReader } = await renderProfile();
     await fillField('Fat', '70');
     await pressButton('Back');
     await advanceTime(300);
@@ -31,7 +21,7 @@ describe('AppShell', () => {
   });
 
   it('announces the error of a field', async () => {
-    const { screenReader } = await openProfile();
+    const { screenReader } = await renderProfile();
     await fillField('Fat', 'abc');
     await pressButton('Save');
 

@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  advanceTime,
-  fillField,
-  launchApp,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../test/renderApp';
-import { createTestServices } from '../../test/testStore';
+import { advanceTime, launchApp, renderApp } from '../../test/drivers/app';
+import { fillField, openTab, pressButton } from '../../test/drivers/controls';
+import { renderProfile } from '../../test/drivers/flows';
+import { createTestServices } from '../../test/drivers/services';
 
 async function tapNotification(services, id) {
   act(() => services.notifications.tapNotification(id));
@@ -38,9 +33,7 @@ describe('useReminderNavigation', () => {
   });
 
   it('asks before closing a form with changes', async () => {
-    const services = await renderApp();
-    await pressButton('Account');
-    await pressButton(/^Profile/);
+    const services = await renderProfile();
     await fillField('Fat', '70');
     await tapNotification(services, 'periodReminder');
 

@@ -1,5 +1,5 @@
-import { buildLapsedState, buildProState, buildState } from '../../test/builders';
-import { createTestStore } from '../../test/testStore';
+import { buildLapsedState, buildState } from '../../test/builders/state';
+import { createProStore, createTestStore } from '../../test/drivers/store';
 import { assertProAccess, selectAccessLevel } from './access';
 
 describe('selectAccessLevel', () => {
@@ -13,7 +13,7 @@ describe('selectAccessLevel', () => {
 
 describe('assertProAccess', () => {
   it('accepts a subscriber', async () => {
-    const appStore = await createTestStore({ state: buildProState() });
+    const appStore = await createProStore();
 
     expect(() => assertProAccess(appStore)).not.toThrow();
   });

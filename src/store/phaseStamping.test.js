@@ -1,29 +1,24 @@
 import * as fc from 'fast-check';
-import { cycleHistoryArbitrary } from '../../test/arbitraries';
-import { buildCycle, buildLapsedState } from '../../test/builders';
-import {
-  createTestServices,
-  createTestStore,
-  interruptWritesAfter,
-  launchStore,
-} from '../../test/testStore';
+import { cycleHistoryArbitrary } from '../../test/builders/arbitraries';
+import { buildCollection } from '../../test/builders/collections';
+import { buildCycle } from '../../test/builders/cycles';
+import { buildLapsedState } from '../../test/builders/state';
+import { createTestServices, interruptWritesAfter } from '../../test/drivers/services';
+import { createTestStore, launchStore } from '../../test/drivers/store';
 import { createPhaseLookup } from '../domain/cycle/phase';
 import { addDays } from '../domain/dates';
-import { addRecords, listRecords } from '../domain/monthlyRecords';
+import { listRecords } from '../domain/monthlyRecords';
 import { stampRecord } from './phaseStamping';
 
 function buildEntries(dates) {
-  return addRecords(
-    {},
-    dates.map((date) => ({ id: date, date })),
-  );
+  return buildCollection(...dates.map((date) => ({ id: date, date })));
 }
 
 function listEntryPhases(store) {
   return listRecords(store.getState().journalEntries).map(({ phase }) => phase);
 }
 
-const lateOptions = {
+const LATE_OPTIONS = {
   now: '2027-02-02T12:00',
   state: buildLapsedState({
     cycles: [buildCycle('2027-01-03')],
@@ -42,14 +37,14 @@ describe('stampRecord', () => {
 
 describe('restamping', () => {
   it('makes late entries menstrual when their period is logged afterwards', async () => {
-    const { store, actions } = await createTestStore(lateOptions);
+    const { store, actions } = await createTestStore(LATE_OPTIONS);
     actions.startPeriod('2027-01-31');
 
     expect(listEntryPhases(store)).toEqual(['menstrual', 'menstrual', 'menstrual']);
   });
 
   it('follows a change of the default cycle length', async () => {
-    const { store, actions } = await createTestStore(lateOptions);
+    const { store, actions } = await createTestStore(LATE_OPTIONS);
     actions.saveProfileSettings({ avgCycleLength: 30 });
 
     expect(listEntryPhases(store)).toEqual(['late', 'luteal', 'luteal']);
@@ -58,7 +53,7 @@ describe('restamping', () => {
   it.each([2, 3, 4])(
     'completes at the next launch after a kill at write %i',
     async (writeCount) => {
-      const services = await createTestServices(lateOptions);
+      const services = await createTestServices(LATE_OPTIONS);
       const { actions } = await launchStore(interruptWritesAfter(services, writeCount));
       actions.startPeriod('2027-01-31');
       await new Promise(setImmediate);

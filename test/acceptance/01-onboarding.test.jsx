@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, relaunchApp, renderApp } from '../renderApp';
+import { relaunchApp, renderApp } from '../drivers/app';
+import { pressButton } from '../drivers/controls';
+import { acceptDisclaimer, answerCycleQuestions } from '../drivers/flows';
 
 async function completeOnboarding() {
   const services = await renderApp({ state: {}, now: '2027-01-19T12:00' });
-  await pressControl('checkbox', 'I understand and accept');
-  await pressButton('Get started');
-  await pressButton('Saturday, 9 January');
-  await pressButton('Continue');
-  await pressButton('Continue');
-  await pressButton('Finish');
+  await acceptDisclaimer();
+  await answerCycleQuestions('Saturday, 9 January');
   return services;
 }
 

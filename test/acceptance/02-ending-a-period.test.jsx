@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildState } from '../builders';
-import { openTab, pressButton, renderApp } from '../renderApp';
-import { readStoredValues } from '../testStore';
+import { buildCycle } from '../builders/cycles';
+import { buildState } from '../builders/state';
+import { renderApp } from '../drivers/app';
+import { openTab, pressButton } from '../drivers/controls';
+import { readStoredValues } from '../drivers/services';
 
-const state = buildState({ cycles: [buildCycle('2027-01-06', null)] });
+const STATE = buildState({ cycles: [buildCycle('2027-01-06', null)] });
 
 async function endPeriodFourDaysAgo() {
   await openTab('Cycle');
@@ -13,14 +15,14 @@ async function endPeriodFourDaysAgo() {
 
 describe('ending a period before its start', () => {
   it('shows an error', async () => {
-    await renderApp({ state });
+    await renderApp({ state: STATE });
     await endPeriodFourDaysAgo();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/can’t end before it starts/);
   });
 
   it('saves nothing', async () => {
-    const services = await renderApp({ state });
+    const services = await renderApp({ state: STATE });
     const expectedValues = await readStoredValues(services);
     await endPeriodFourDaysAgo();
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, pressControl, renderApp } from '../renderApp';
+import { openTab, pressButton, pressControl } from '../drivers/controls';
+import { renderTab } from '../drivers/flows';
 
 async function purchaseMonthlyPlan() {
-  await renderApp();
-  await openTab('Train');
+  await renderTab('Train');
   await pressButton('See Pro plans');
   await pressControl('radio', /Monthly/);
   await pressButton('Subscribe monthly');

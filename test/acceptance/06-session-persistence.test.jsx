@@ -1,21 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildProState } from '../builders';
-import {
-  fillField,
-  openTab,
-  pressButton,
-  pressControl,
-  relaunchApp,
-  renderApp,
-} from '../renderApp';
+import { buildProState } from '../builders/state';
+import { relaunchApp } from '../drivers/app';
+import { fillField, openTab, pressButton, pressControl } from '../drivers/controls';
+import { addExercise, renderTab } from '../drivers/flows';
 
 async function logThreeSetsAndRelaunch() {
-  const services = await renderApp({ state: buildProState() });
-  await openTab('Train');
+  const services = await renderTab('Train', { state: buildProState() });
   await pressButton('New workout');
-  await pressButton('Add exercise');
-  await pressControl('checkbox', 'Back squat');
-  await pressButton('Add 1 exercise');
+  await addExercise('Back squat');
   await fillField('Back squat set 1 weight in kg', '50');
   await fillField('Back squat set 1 reps', '10');
   await pressControl('checkbox', 'Log Back squat set 1');

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, openEatTab } from '../mealFlows';
-import { openTab, pressButton } from '../renderApp';
+import { fillFields, openTab, pressButton } from '../drivers/controls';
+import { renderEatTab } from '../drivers/flows';
 
 describe('A meal of 30 g protein, 40 g carbs and 10 g fat', () => {
   beforeEach(async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Add meal');
     await fillFields({ Name: 'Chicken wrap', Protein: '30', Carbs: '40', Fat: '10' });
   });

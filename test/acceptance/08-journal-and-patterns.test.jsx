@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildProState } from '../builders';
-import { openTab, pressButton, pressControl, renderApp } from '../renderApp';
+import { buildProState } from '../builders/state';
+import { pressButton, pressControl } from '../drivers/controls';
+import { renderTab } from '../drivers/flows';
 
 describe('a journal entry saved with mood 4', () => {
   beforeEach(async () => {
-    await renderApp({ state: buildProState() });
-    await openTab('Journal');
+    await renderTab('Journal', { state: buildProState() });
     await pressButton('Write today’s entry');
     await pressControl('radio', 'Good');
     await pressButton('Save');

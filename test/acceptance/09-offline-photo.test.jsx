@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProState, PROFILE } from '../builders';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { buildProState, PROFILE } from '../builders/state';
+import { advanceTime, renderApp } from '../drivers/app';
+import { pressButtons } from '../drivers/controls';
 
 describe('a photo taken offline with backup on', () => {
   it('is pending, and is uploaded on reconnect', async () => {
@@ -8,9 +9,7 @@ describe('a photo taken offline with backup on', () => {
       state: buildProState({ profile: { ...PROFILE, photoBackup: true } }),
     });
     act(() => network.setMode('offline'));
-    for (const name of ['Gallery', 'Add photo', /^Camera/, 'Take photo', 'Use', 'Save']) {
-      await pressButton(name);
-    }
+    await pressButtons('Gallery', 'Add photo', /^Camera/, 'Take photo', 'Use', 'Save');
     expect(screen.getByLabelText('9 Jan 2027, Front, Follicular, Pending')).toBeOnTheScreen();
 
     act(() => network.setMode('online'));

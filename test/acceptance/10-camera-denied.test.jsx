@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProState } from '../builders';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { buildProState } from '../builders/state';
+import { advanceTime, renderApp } from '../drivers/app';
+import { pressButton } from '../drivers/controls';
 
 async function chooseDeniedCamera() {
   const services = await renderApp({ state: buildProState() });

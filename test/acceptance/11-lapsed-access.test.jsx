@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState } from '../builders';
-import { buildMeals } from '../mealBuilders';
-import { openTab, pressButton, renderApp } from '../renderApp';
+import { buildMeals } from '../builders/meals';
+import { buildLapsedState } from '../builders/state';
+import { pressButton } from '../drivers/controls';
+import { renderTab } from '../drivers/flows';
 
 describe('Meals for a lapsed subscriber', () => {
   beforeEach(async () => {
-    await renderApp({ state: buildLapsedState({ meals: buildMeals([{ name: 'Chicken wrap' }]) }) });
-    await openTab('Eat');
+    await renderTab('Eat', {
+      state: buildLapsedState({ meals: buildMeals({ name: 'Chicken wrap' }) }),
+    });
   });
 
   it('shows the values of an opened meal', async () => {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { PROFILE } from '../builders';
-import { buildFullState } from '../buildFullState';
-import { advanceTime, openTab, pressButton, pressControl, renderApp } from '../renderApp';
-import { readStoredValues } from '../testStore';
+import { buildFullState } from '../builders/fullState';
+import { PROFILE } from '../builders/state';
+import { advanceTime, renderApp } from '../drivers/app';
+import { pressButton, pressButtons, pressControl } from '../drivers/controls';
+import { renderTab } from '../drivers/flows';
+import { readStoredValues } from '../drivers/services';
 
 async function openDialog() {
   await pressButton('Account');
@@ -22,7 +24,7 @@ describe('acceptance check 12: Delete all data', () => {
     expect(await screen.findByText('All your data has been deleted.')).toBeOnTheScreen();
 
     await pressControl('checkbox', 'I understand and accept');
-    for (const name of [
+    await pressButtons(
       'Get started',
       'Monday, 4 January',
       'Continue',
@@ -30,9 +32,7 @@ describe('acceptance check 12: Delete all data', () => {
       'Finish',
       'Close',
       'Gallery',
-    ]) {
-      await pressButton(name);
-    }
+    );
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
   });
@@ -83,8 +83,7 @@ describe('acceptance check 12: Delete all data', () => {
   });
 
   it('removes a pending Undo', async () => {
-    await renderApp({ state: buildFullState() });
-    await openTab('Eat');
+    await renderTab('Eat', { state: buildFullState() });
     await pressButton(/Chicken wrap/);
     await pressButton('Delete meal');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();

@@ -4,7 +4,8 @@ import { addDays } from '../../src/domain/dates';
 import { addRecords } from '../../src/domain/monthlyRecords';
 import { calculateSum, clampNumber } from '../../src/domain/numbers';
 import { summarizeMood } from '../../src/domain/patterns/metrics';
-import { buildCycles, PROFILE } from '../builders';
+import { buildCycles } from '../builders/cycles';
+import { PROFILE } from '../builders/state';
 
 const USER_COUNT = 1000;
 const DATES = Array.from({ length: 400 }, (_, index) => addDays('2026-01-01', index));

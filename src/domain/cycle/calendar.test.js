@@ -1,4 +1,5 @@
-import { buildCycle, PROFILE } from '../../../test/builders';
+import { buildCycle } from '../../../test/builders/cycles';
+import { PROFILE } from '../../../test/builders/state';
 import { createMarkingLookup } from './calendar';
 
 function getMarking(today, date) {

@@ -1,4 +1,5 @@
-import { buildCycles, PROFILE } from '../../../test/builders';
+import { buildCycles } from '../../../test/builders/cycles';
+import { PROFILE } from '../../../test/builders/state';
 import { proposeMissedStartDate, summarizeRecentCycles } from './history';
 
 describe('summarizeRecentCycles', () => {

@@ -1,8 +1,8 @@
-import { buildCycle } from '../../../test/builders';
+import { buildCycle } from '../../../test/builders/cycles';
 import { validatePeriod } from './periodValidation';
 
-const today = '2026-06-20';
-const cycles = [buildCycle('2026-05-10', '2026-05-14')];
+const TODAY = '2026-06-20';
+const CYCLES = [buildCycle('2026-05-10', '2026-05-14')];
 
 describe('validatePeriod', () => {
   it.each([
@@ -12,7 +12,7 @@ describe('validatePeriod', () => {
     ['a period that starts the day after another ends', '2026-05-15', '2026-05-16'],
   ])('accepts %s', (_description, startDate, endDate) => {
     expect(() =>
-      validatePeriod({ cycle: { id: 'new', startDate, endDate }, cycles, today }),
+      validatePeriod({ cycle: { id: 'new', startDate, endDate }, cycles: CYCLES, today: TODAY }),
     ).not.toThrow();
   });
 
@@ -27,7 +27,7 @@ describe('validatePeriod', () => {
     ['openNotLatest', '2026-04-10', null],
   ])('throws %s for %s to %s', (kind, startDate, endDate) => {
     expect(() =>
-      validatePeriod({ cycle: { id: 'new', startDate, endDate }, cycles, today }),
+      validatePeriod({ cycle: { id: 'new', startDate, endDate }, cycles: CYCLES, today: TODAY }),
     ).toThrow(expect.objectContaining({ kind }));
   });
 
@@ -36,20 +36,28 @@ describe('validatePeriod', () => {
       validatePeriod({
         cycle: buildCycle('2026-06-10'),
         cycles: [buildCycle('2026-05-10', null)],
-        today,
+        today: TODAY,
       }),
     ).toThrow('First end the period that started on 10 May.');
   });
 
   it('does not compare an edited period with its stored version', () => {
     expect(() =>
-      validatePeriod({ cycle: { ...cycles[0], endDate: '2026-05-15' }, cycles, today }),
+      validatePeriod({
+        cycle: { ...CYCLES[0], endDate: '2026-05-15' },
+        cycles: CYCLES,
+        today: TODAY,
+      }),
     ).not.toThrow();
   });
 
   it('accepts a stored date that westward travel puts ahead of today', () => {
     expect(() =>
-      validatePeriod({ cycle: { ...cycles[0], note: 'Light' }, cycles, today: '2026-05-13' }),
+      validatePeriod({
+        cycle: { ...CYCLES[0], note: 'Light' },
+        cycles: CYCLES,
+        today: '2026-05-13',
+      }),
     ).not.toThrow();
   });
 });

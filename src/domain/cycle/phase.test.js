@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
-import { cycleHistoryArbitrary } from '../../../test/arbitraries';
-import { buildCycle, buildCycles, PROFILE } from '../../../test/builders';
+import { cycleHistoryArbitrary } from '../../../test/builders/arbitraries';
+import { buildCycle, buildCycles } from '../../../test/builders/cycles';
+import { PROFILE } from '../../../test/builders/state';
 import { addDays } from '../dates';
 import { createPhaseLookup, getCurrentCycleStatus, getCycleStatus, listPhaseRanges } from './phase';
 

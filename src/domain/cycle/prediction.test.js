@@ -1,4 +1,5 @@
-import { buildCycle, buildCycles, PROFILE } from '../../../test/builders';
+import { buildCycle, buildCycles } from '../../../test/builders/cycles';
+import { PROFILE } from '../../../test/builders/state';
 import { countDaysBetween } from '../dates';
 import { predictNextPeriod } from './prediction';
 

@@ -19,6 +19,7 @@ describe('createExerciseMatcher', () => {
 
   it('returns null for an alias of two exercises', () => {
     const findExercise = createExerciseMatcher([{ name: 'Staggered RDL', aliases: ['RDL'] }]);
+
     expect(findExercise('RDL')).toBeNull();
   });
 
@@ -27,6 +28,7 @@ describe('createExerciseMatcher', () => {
     const mismatchedNames = libraryExercises.flatMap(({ id, name, aliases }) =>
       [name, ...aliases].filter((candidate) => findExercise(candidate)?.id !== id),
     );
+
     expect(mismatchedNames).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ describe('createSkipReport', () => {
     const report = createSkipReport();
     report.addItem('invalidReps', { line: 4, value: '250' });
     report.addItem('invalidReps', { line: 9, value: 'ten' });
+
     expect(report.listEntries()).toEqual([
       {
         kind: 'invalidReps',
@@ -24,6 +25,7 @@ describe('createSkipReport', () => {
   ])('formats the example %j', (example, expected) => {
     const report = createSkipReport();
     report.addItem('invalidDate', example);
+
     expect(report.listEntries()[0].example).toBe(expected);
   });
 });

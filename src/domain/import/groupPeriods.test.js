@@ -1,4 +1,5 @@
-import { buildDripCsv, getSkipCounts, parseText } from '../../../test/importFiles';
+import { buildDripCsv } from '../../../test/builders/importFiles';
+import { getSkipCounts, parseText } from '../../../test/drivers/importParser';
 
 function parseBleedingDates(...dates) {
   return parseText(buildDripCsv(...dates.map((date) => ({ date }))));
@@ -33,6 +34,7 @@ describe('grouping days into periods', () => {
 
   it('truncates and reports a run of 11 days', () => {
     const dates = ['2026-10-01', '2026-10-04', '2026-10-07', '2026-10-10', '2026-10-11'];
+
     expect(parseBleedingDates(...dates)).toMatchObject({
       cycles: [{ startDate: '2026-10-01', endDate: '2026-10-10' }],
       skipped: [{ kind: 'longPeriod', message: '1 period shortened to 10 days.' }],
@@ -41,6 +43,7 @@ describe('grouping days into periods', () => {
 
   it('skips future days', () => {
     const result = parseBleedingDates('2027-01-08', '2027-01-10');
+
     expect(result.cycles).toEqual([{ startDate: '2027-01-08', endDate: '2027-01-08' }]);
     expect(getSkipCounts(result)).toEqual({ futureDate: 1 });
   });

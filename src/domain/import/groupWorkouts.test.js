@@ -1,4 +1,5 @@
-import { buildStrongCsv, getSkipCounts, parseText } from '../../../test/importFiles';
+import { buildStrongCsv } from '../../../test/builders/importFiles';
+import { getSkipCounts, parseText } from '../../../test/drivers/importParser';
 
 function parseRows(...rows) {
   return parseText(buildStrongCsv(...rows));
@@ -12,6 +13,7 @@ describe('grouping rows into workouts', () => {
       { Date: '2026-03-02 19:00:00' },
       {},
     );
+
     expect(workouts.map(({ name, sets }) => [name, sets.length])).toEqual([
       ['Legs', 2],
       ['Arms', 1],
@@ -21,6 +23,7 @@ describe('grouping rows into workouts', () => {
 
   it('dates a workout by its local start', () => {
     setTimeZone('America/Los_Angeles');
+
     expect(parseRows({ Date: '2026-03-01 23:40:00' }).workouts).toMatchObject([
       { date: '2026-03-01', startedAt: '2026-03-02T07:40:00.000Z' },
     ]);
@@ -28,6 +31,7 @@ describe('grouping rows into workouts', () => {
 
   it('skips rows dated after today', () => {
     const result = parseRows({ Date: '2027-01-09 08:00:00' }, { Date: '2027-01-10 08:00:00' });
+
     expect(result.workouts).toMatchObject([{ date: '2027-01-09' }]);
     expect(getSkipCounts(result)).toEqual({ futureDate: 1 });
   });
@@ -38,6 +42,7 @@ describe('grouping rows into workouts', () => {
 
   it.each(['long', '-60', '99999h'])('reports and ignores the duration %s', (duration) => {
     const result = parseRows({ Duration: duration });
+
     expect(result.workouts[0].endedAt).toBe(result.workouts[0].startedAt);
     expect(getSkipCounts(result)).toEqual({ invalidDuration: 1 });
   });
@@ -73,6 +78,7 @@ describe('set validation', () => {
     [{ 'Exercise Name': ' ' }, 'missingExercise'],
   ])('skips %j as %s', (row, kind) => {
     const result = parseRows({}, row);
+
     expect(result.workouts[0].sets).toHaveLength(1);
     expect(getSkipCounts(result)).toEqual({ [kind]: 1 });
   });
@@ -89,22 +95,26 @@ describe('text limits', () => {
 
   it('reports a truncated exercise name once', () => {
     const row = { 'Exercise Name': 'a'.repeat(81) };
+
     expect(getSkipCounts(parseRows(row, row))).toEqual({ longName: 1 });
   });
 
   it('does not split a surrogate pair', () => {
     const { workouts } = parseRows({ 'Exercise Name': `${'a'.repeat(79)}💪` });
+
     expect(workouts[0].sets[0].exerciseName).toBe('a'.repeat(79));
   });
 
   it('truncates and reports a note over 2,000 characters', () => {
     const result = parseRows({ 'Workout Notes': 'a'.repeat(2001) });
+
     expect(result.workouts[0].note).toHaveLength(2000);
     expect(getSkipCounts(result)).toEqual({ longNote: 1 });
   });
 
   it('reports text that was decoded with replacement characters', () => {
     const result = parseRows({ 'Workout Name': 'R\uFFFDcken' });
+
     expect(getSkipCounts(result)).toEqual({ invalidCharacter: 1 });
   });
 });

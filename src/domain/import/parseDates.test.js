@@ -28,6 +28,7 @@ describe('createDateCellParser', () => {
     ['2 Mar 2026, 12:05 am', '2026-03-01T15:05:00Z'],
   ])('parses %s as local time', (text, instant) => {
     setTimeZone('Asia/Tokyo');
+
     expect(parseFirstCell(text).timestamp).toBe(Date.parse(instant));
   });
 

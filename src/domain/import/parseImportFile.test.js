@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { parseFixture, parseText, readFixture } from '../../../test/importFiles';
+import { parseFixture, parseText, readFixture } from '../../../test/drivers/importParser';
 import { validatePeriod } from '../cycle/periodValidation';
 import { workoutSchema } from '../workouts/schemas';
 
@@ -62,7 +62,7 @@ describe('parseImportFile', () => {
     ['a zip file', 'PK\u0003\u0004 measurements.json', 'zipFile', 'Unzip it'],
     ['an xlsx file', 'PK\u0003\u0004 xl/workbook.xml', 'xlsxFile', 'Excel workbook'],
     ['truncated JSON', '{"data":[{"day":"2026', 'truncatedJson', 'cut short'],
-  ])('refuses %s', (_, text, kind, message) => {
+  ])('refuses %s', (_description, text, kind, message) => {
     expect(() => parseText(text)).toThrow(
       expect.objectContaining({ kind, message: expect.stringContaining(message) }),
     );

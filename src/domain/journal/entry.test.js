@@ -1,4 +1,4 @@
-import { buildEntry } from '../../../test/journalBuilders';
+import { buildEntry } from '../../../test/builders/journal';
 import { parseEntry } from './entry';
 
 describe('parseEntry', () => {

@@ -1,4 +1,5 @@
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
 import { buildEntryListItems, getEntryPreview } from './entryList';
 
 const JOURNAL_ENTRIES = buildCollection(

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { buildCycle, buildCycles, PROFILE } from '../../../test/builders';
+import { buildCycle, buildCycles } from '../../../test/builders/cycles';
+import { PROFILE } from '../../../test/builders/state';
 import { addDays } from '../dates';
 import { getPromptText, selectDailyPrompt } from './prompts';
 

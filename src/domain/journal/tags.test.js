@@ -1,4 +1,5 @@
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
 import { addTag, groupTagOptions, normalizeTag, toggleTag } from './tags';
 
 describe('groupTagOptions', () => {

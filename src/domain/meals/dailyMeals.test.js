@@ -1,16 +1,16 @@
-import { buildMeal, buildMeals } from '../../../test/mealBuilders';
+import { buildMeal, buildMeals } from '../../../test/builders/meals';
 import { calculateMealTotals, getLastViewableDate, listMealsOn } from './dailyMeals';
 
 describe('listMealsOn', () => {
   it('returns the meals of one date in time order', () => {
-    const meals = buildMeals([{ time: '19:00' }, { date: '2027-01-08' }, { time: '08:10' }]);
+    const meals = buildMeals({ time: '19:00' }, { date: '2027-01-08' }, { time: '08:10' });
 
     expect(listMealsOn(meals, '2027-01-09').map(({ time }) => time)).toEqual(['08:10', '19:00']);
   });
 
   it('reads no other month', () => {
     const readOtherMonth = jest.fn(() => []);
-    const meals = Object.defineProperty(buildMeals([{ date: '2027-01-09' }]), '2026-12', {
+    const meals = Object.defineProperty(buildMeals({ date: '2027-01-09' }), '2026-12', {
       enumerable: true,
       get: readOtherMonth,
     });
@@ -39,7 +39,7 @@ describe('getLastViewableDate', () => {
   });
 
   it('is the date of a meal stored after today', () => {
-    expect(getLastViewableDate(buildMeals([{ date: '2027-02-01' }]), '2027-01-31')).toBe(
+    expect(getLastViewableDate(buildMeals({ date: '2027-02-01' }), '2027-01-31')).toBe(
       '2027-02-01',
     );
   });

@@ -1,4 +1,4 @@
-import { buildMeal } from '../../../test/mealBuilders';
+import { buildMeal } from '../../../test/builders/meals';
 import { mealSchema } from './meal';
 
 function validateMeal(overrides) {

@@ -1,5 +1,6 @@
-import { buildCycle } from '../../../test/builders';
-import { buildCollection, buildEntry, buildMoodHistory } from '../../../test/journalBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildEntry, buildMoodHistory } from '../../../test/builders/journal';
 import { summarizeMoodByCycleDay } from './moodByCycleDay';
 
 const CYCLES = [buildCycle('2027-01-01')];

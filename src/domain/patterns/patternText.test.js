@@ -1,4 +1,4 @@
-import { buildMoodHistory } from '../../../test/journalBuilders';
+import { buildMoodHistory } from '../../../test/builders/journal';
 import { summarizeMood } from './metrics';
 import { describePattern } from './patternText';
 

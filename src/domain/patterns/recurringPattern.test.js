@@ -1,4 +1,4 @@
-import { buildMoodHistory } from '../../../test/journalBuilders';
+import { buildMoodHistory } from '../../../test/builders/journal';
 import { toEpochDay } from '../dates';
 import { mapRecords } from '../monthlyRecords';
 import { summarizeMood, summarizeNutrient, summarizeVolume } from './metrics';

@@ -1,5 +1,6 @@
-import { buildCycle } from '../../../test/builders';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildEntry } from '../../../test/builders/journal';
 import { summarizeTagsByPhase } from './tagsByPhase';
 
 describe('summarizeTagsByPhase', () => {

@@ -1,4 +1,4 @@
-import { buildPhoto, buildPhotos } from '../../../test/photoFixtures';
+import { buildPhoto, buildPhotos } from '../../../test/builders/photos';
 import { formatTimeBetween, suggestComparison } from './comparison';
 
 describe('suggestComparison', () => {

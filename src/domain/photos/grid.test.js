@@ -1,4 +1,4 @@
-import { buildPhotos } from '../../../test/photoFixtures';
+import { buildPhotos } from '../../../test/builders/photos';
 import { createGridLister } from './grid';
 
 describe('createGridLister', () => {

@@ -1,12 +1,12 @@
+import { buildCollection } from '../../../test/builders/collections';
 import {
   ASSISTED_DIP,
   buildSet,
   buildWorkout,
-  buildWorkoutCollection,
   CUSTOM_EXERCISE,
   PUSH_UP,
   SQUAT,
-} from '../../../test/workoutBuilders';
+} from '../../../test/builders/workouts';
 import { listEntriesByMonth } from './history';
 import {
   findPrimaryRecord,
@@ -16,7 +16,7 @@ import {
 } from './personalRecords';
 
 function listRecordMetrics(workout, ...otherWorkouts) {
-  const workouts = buildWorkoutCollection(workout, ...otherWorkouts);
+  const workouts = buildCollection(workout, ...otherWorkouts);
   return listNewRecords({ workout, workouts, customExercises: [CUSTOM_EXERCISE] }).map(
     ({ metric }) => metric,
   );
@@ -47,7 +47,7 @@ describe('listNewRecords', () => {
     ['less assistance', ASSISTED_DIP, [30, 8], [25, 8], ['assistance']],
     ['no assistance', ASSISTED_DIP, [5, 8], [0, 2], ['assistance']],
     ['more assistance', ASSISTED_DIP, [30, 8], [35, 8], []],
-  ])('evaluates %s', (_title, exercise, earlierValues, values, expectedMetrics) => {
+  ])('evaluates %s', (_description, exercise, earlierValues, values, expectedMetrics) => {
     const earlierWorkout = buildWorkout('2026-12-01', [buildSet(exercise, ...earlierValues)]);
     const workout = buildWorkout('2027-01-05', [buildSet(exercise, ...values)]);
 
@@ -78,7 +78,7 @@ describe('listNewRecords', () => {
 
 describe('listExerciseRecords', () => {
   function findHeaviestRecord(...workouts) {
-    const entriesByMonth = listEntriesByMonth(buildWorkoutCollection(...workouts), SQUAT.id);
+    const entriesByMonth = listEntriesByMonth(buildCollection(...workouts), SQUAT.id);
     return listExerciseRecords(SQUAT, entriesByMonth).find(({ metric }) => metric === 'weight');
   }
 
@@ -98,7 +98,7 @@ describe('listExerciseRecords', () => {
 describe('findPrimaryRecord', () => {
   it('selects the heaviest set over a higher estimate', () => {
     const sets = [buildSet(SQUAT, 50, 12), buildSet(SQUAT, 55, 1)];
-    const workouts = buildWorkoutCollection(buildWorkout('2027-01-05', sets));
+    const workouts = buildCollection(buildWorkout('2027-01-05', sets));
 
     expect(findPrimaryRecord(SQUAT, listEntriesByMonth(workouts, SQUAT.id)).set.weight).toBe(55);
   });

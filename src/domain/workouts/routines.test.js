@@ -1,4 +1,4 @@
-import { ROUTINE } from '../../../test/workoutBuilders';
+import { ROUTINE } from '../../../test/builders/workouts';
 import { hasSameExercises } from './routines';
 
 describe('hasSameExercises', () => {

@@ -1,4 +1,4 @@
-import { PUSH_UP, SQUAT } from '../../../test/workoutBuilders';
+import { PUSH_UP, SQUAT } from '../../../test/builders/workouts';
 import { createRow, fillRows, isRowComplete, parseRow } from './rows';
 import { calculateVolume } from './volume';
 

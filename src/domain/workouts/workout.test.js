@@ -1,4 +1,4 @@
-import { buildWorkout } from '../../../test/workoutBuilders';
+import { buildWorkout } from '../../../test/builders/workouts';
 import { applyWorkoutDetails } from './workout';
 
 describe('applyWorkoutDetails', () => {

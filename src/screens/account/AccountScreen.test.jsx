@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildState } from '../../../test/builders';
-import { pressButton, pressControl, relaunchApp, renderApp } from '../../../test/renderApp';
-
-async function openAccount(options) {
-  const services = await renderApp(options);
-  await pressButton('Account');
-  return services;
-}
+import { buildState } from '../../../test/builders/state';
+import { relaunchApp } from '../../../test/drivers/app';
+import { pressButton, pressControl } from '../../../test/drivers/controls';
+import { renderAccount } from '../../../test/drivers/flows';
 
 async function toggleAppLock({ isAppLockEnabled, result }) {
-  const services = await openAccount({ state: buildState({ isAppLockEnabled }) });
+  const services = await renderAccount({ state: buildState({ isAppLockEnabled }) });
   services.deviceAuthentication.setMode(result);
   await pressControl('switch', /^App lock/);
   return services;
@@ -21,20 +17,20 @@ describe('AccountScreen', () => {
     /A new phone starts empty/,
     /^Version \d+\.\d+\.\d+$/,
   ])('shows %s', async (text) => {
-    await openAccount();
+    await renderAccount();
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('says in Privacy what the server can read', async () => {
-    await openAccount();
+    await renderAccount();
     await pressButton(/^Privacy/);
 
     expect(screen.getByText(/date, phase and album name/)).toBeOnTheScreen();
   });
 
   it('credits the food data, the fonts and the icons', async () => {
-    await openAccount();
+    await renderAccount();
     await pressButton(/^About and credits/);
 
     expect(screen.getAllByText(/^(USDA FoodData Central|Montserrat|Lato|Ionicons)$/)).toHaveLength(

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime } from '../../../test/drivers/app';
+import { pressButton } from '../../../test/drivers/controls';
+import { renderAccount } from '../../../test/drivers/flows';
 
 async function openExport() {
-  const services = await renderApp();
-  await pressButton('Account');
+  const services = await renderAccount();
   await pressButton(/Export data/);
   return services;
 }

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
-
-async function openProfile() {
-  await renderApp();
-  await pressButton('Account');
-  await pressButton(/Profile/);
-}
+import { fillField, pressButton } from '../../../test/drivers/controls';
+import { renderProfile } from '../../../test/drivers/flows';
 
 describe('ProfileScreen', () => {
   it('applies a new cycle length to the prediction', async () => {
-    await openProfile();
+    await renderProfile();
     await pressButton('Increase cycle length');
     await pressButton('Save');
     await pressButton('Back');
@@ -18,7 +13,7 @@ describe('ProfileScreen', () => {
   });
 
   it('shows a message for an invalid target', async () => {
-    await openProfile();
+    await renderProfile();
     await fillField('Protein', '1e3');
     await pressButton('Save');
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildProState, buildState, PROFILE } from '../../../test/builders';
-import { pickTime, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { buildProState, buildState, PROFILE } from '../../../test/builders/state';
+import { renderApp } from '../../../test/drivers/app';
+import { pickTime, pressButton, pressControl } from '../../../test/drivers/controls';
 
 const PERIOD_PROFILE = { ...PROFILE, remindersPeriod: true };
 

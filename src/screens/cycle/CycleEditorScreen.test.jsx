@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { fillField, openTab, pickDate, pressButton, renderApp } from '../../../test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { pressSystemBack } from '../../../test/drivers/app';
+import { fillField, pickDate, pressButton } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 async function openEditor(buttonName) {
-  const services = await renderApp();
-  await openTab('Cycle');
+  const services = await renderTab('Cycle');
   await pressButton(buttonName);
   return services;
 }
@@ -48,7 +49,7 @@ describe('CycleEditorScreen', () => {
   it('closes only the dialog on Android back', async () => {
     const services = await openEditor(/30 Dec 2026/);
     await pressButton('Delete period');
-    await act(async () => services.backButton.pressBack());
+    await pressSystemBack(services);
 
     expect(screen.getByRole('heading', { name: 'Edit period' })).toBeOnTheScreen();
   });

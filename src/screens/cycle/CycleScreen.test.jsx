@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildCycles, buildState } from '../../../test/builders';
-import { openTab, pickDate, pressButton, renderApp } from '../../../test/renderApp';
+import { buildCycle, buildCycles } from '../../../test/builders/cycles';
+import { buildState } from '../../../test/builders/state';
+import { pickDate, pressButton } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 async function openCycleTab(cycles) {
-  await renderApp({ state: buildState({ cycles }) });
-  await openTab('Cycle');
+  await renderTab('Cycle', { state: buildState({ cycles }) });
 }
 
 describe('CycleScreen', () => {

@@ -1,32 +1,27 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle } from '../../../test/builders';
-import { openEatTab, readStoredMeals } from '../../../test/mealFlows';
-import {
-  advanceTime,
-  fillField,
-  openTab,
-  pickDate,
-  pressButton,
-  renderApp,
-} from '../../../test/renderApp';
+import { buildCycle } from '../../../test/builders/cycles';
+import { advanceTime } from '../../../test/drivers/app';
+import { fillField, openTab, pickDate, pressButton } from '../../../test/drivers/controls';
+import { renderEatTab, renderTab } from '../../../test/drivers/flows';
+import { readStoredRecords } from '../../../test/drivers/services';
 
 describe('Eat day view', () => {
   it('shows the day pressed in the week strip', async () => {
-    await openEatTab({ meals: [{ date: '2027-01-06', name: 'Lentil soup' }] });
+    await renderEatTab({ meals: [{ date: '2027-01-06', name: 'Lentil soup' }] });
     await pressButton('Wednesday, 6 January, 1 meal');
 
     expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
   });
 
   it('moves back by a week', async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Previous week');
 
     expect(screen.getByLabelText('Saturday, 2 January, 0 meals')).toBeSelected();
   });
 
   it('stops at today when the next week’s day is in the future', async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Choose a day');
     await pickDate('2027-01-03');
     await pressButton('Next week');
@@ -36,20 +31,20 @@ describe('Eat day view', () => {
   });
 
   it('dates a new meal on the selected day, with that day’s phase', async () => {
-    const services = await openEatTab();
+    const services = await renderEatTab();
     await pressButton('Previous week');
     await pressButton('Add meal');
     await fillField('Name', 'Black coffee');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { date: '2027-01-02', phase: 'menstrual' },
     ]);
     expect(screen.getByText('Black coffee')).toBeOnTheScreen();
   });
 
   it('moves to the new day at midnight', async () => {
-    await openEatTab({ meals: [{ date: '2027-01-09' }], now: '2027-01-09T23:59:50' });
+    await renderEatTab({ meals: [{ date: '2027-01-09' }], now: '2027-01-09T23:59:50' });
     await advanceTime(20_000);
 
     expect(screen.getByLabelText('Sunday, 10 January, 0 meals')).toBeSelected();
@@ -58,7 +53,7 @@ describe('Eat day view', () => {
   });
 
   it('opens today from the Today card after another day was selected', async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Previous week');
     await openTab('Today');
     await pressButton(/Today’s meals/);
@@ -67,14 +62,14 @@ describe('Eat day view', () => {
   });
 
   it('states a passed target without an alert', async () => {
-    await openEatTab({ meals: [{ calories: 2120, caloriesOverridden: true }] });
+    await renderEatTab({ meals: [{ calories: 2120, caloriesOverridden: true }] });
 
     expect(screen.getByLabelText('120 kcal above')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('shows a target edited through its link', async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Edit targets');
     await fillField('Calories', '2200');
     await pressButton('Save');
@@ -83,8 +78,7 @@ describe('Eat day view', () => {
   });
 
   it('offers a free user Pro instead of Add meal', async () => {
-    await renderApp();
-    await openTab('Eat');
+    await renderTab('Eat');
 
     expect(screen.getByRole('button', { name: 'See Pro plans' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add meal' })).toBeNull();
@@ -93,18 +87,18 @@ describe('Eat day view', () => {
 
 describe('Inspiration', () => {
   it('logs an idea on the selected day', async () => {
-    const services = await openEatTab();
+    const services = await renderEatTab();
     await pressButton(/^Friday, 8 January/);
     await pressButton('Log this: Apple bircher oats');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { name: 'Apple bircher oats', type: 'breakfast', date: '2027-01-08', time: '08:00' },
     ]);
   });
 
   it('pre-fills the form from a recipe', async () => {
-    await openEatTab({ cycles: [buildCycle('2027-01-08', null)] });
+    await renderEatTab({ cycles: [buildCycle('2027-01-08', null)] });
     await pressButton(/^Apricot and almond porridge/);
     expect(screen.getByText('50 g porridge oats')).toBeOnTheScreen();
     await pressButton('Log this');
@@ -114,7 +108,7 @@ describe('Inspiration', () => {
   });
 
   it('filters the ideas by type and diet', async () => {
-    await openEatTab();
+    await renderEatTab();
     await pressButton('Dinner');
     await pressButton('Vegetarian');
 
@@ -123,7 +117,7 @@ describe('Inspiration', () => {
   });
 
   it('explains the list when no period is logged', async () => {
-    await openEatTab({ cycles: [] });
+    await renderEatTab({ cycles: [] });
 
     expect(screen.getByText(/^Ideas from every phase/)).toBeOnTheScreen();
   });

@@ -1,18 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fillFields, openEatTab, readStoredMeals } from '../../../test/mealFlows';
+import { screen } from '@testing-library/react-native';
+import { pressSystemBack } from '../../../test/drivers/app';
 import {
-  advanceTime,
+  doubleTapButton,
   fillField,
+  fillFields,
   pickDate,
   pickTime,
   pressButton,
   pressControl,
-} from '../../../test/renderApp';
+} from '../../../test/drivers/controls';
+import { renderEatTab } from '../../../test/drivers/flows';
+import { readStoredRecords } from '../../../test/drivers/services';
 
 const PORRIDGE = { date: '2027-01-08', time: '07:30', type: 'breakfast', name: 'Porridge' };
 
 async function openNewMeal(options) {
-  const services = await openEatTab(options);
+  const services = await renderEatTab(options);
   await pressButton('Add meal');
   return services;
 }
@@ -32,7 +35,7 @@ describe('Meal form', () => {
 
       expect(screen.getByRole('alert')).toHaveTextContent('Protein: Enter a number from 0 to 500.');
       expect(screen.getByLabelText('Protein')).toHaveDisplayValue(text);
-      expect(await readStoredMeals(services)).toEqual([]);
+      expect(await readStoredRecords(services, 'meals:2027-01')).toEqual([]);
     },
   );
 
@@ -42,18 +45,18 @@ describe('Meal form', () => {
     await fillFields({ Name: 'Soup', Calories: '410', Protein: '12' });
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { calories: 410, caloriesOverridden: true },
     ]);
   });
 
   it('resets a stored override', async () => {
-    const services = await openEatTab({ meals: [{ calories: 410, caloriesOverridden: true }] });
+    const services = await renderEatTab({ meals: [{ calories: 410, caloriesOverridden: true }] });
     await pressButton(/^Chicken wrap/);
     await pressButton('Work out from macros');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { calories: 370, caloriesOverridden: false },
     ]);
   });
@@ -87,12 +90,9 @@ describe('Meal form', () => {
   it('saves one record on a double tap', async () => {
     const services = await openNewMeal();
     await fillField('Name', 'Tea');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTime();
+    await doubleTapButton('Save');
 
-    expect(await readStoredMeals(services)).toHaveLength(1);
+    expect(await readStoredRecords(services, 'meals:2027-01')).toHaveLength(1);
   });
 
   it('asks before discarding an added food', async () => {
@@ -104,7 +104,7 @@ describe('Meal form', () => {
   });
 
   it('restores a deleted meal with Undo', async () => {
-    await openEatTab({ meals: [{ name: 'Lentil soup' }] });
+    await renderEatTab({ meals: [{ name: 'Lentil soup' }] });
     await pressButton(/^Lentil soup/);
     await pressButton('Delete meal');
     expect(screen.queryByText('Lentil soup')).toBeNull();
@@ -116,25 +116,25 @@ describe('Meal form', () => {
 
 describe('Log again', () => {
   it('repeats yesterday’s breakfast in three taps', async () => {
-    const services = await openEatTab({ meals: [PORRIDGE], now: '2027-01-09T08:05' });
+    const services = await renderEatTab({ meals: [PORRIDGE], now: '2027-01-09T08:05' });
     await pressButton('Add meal');
     await pressButton('Porridge');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       PORRIDGE,
       { name: 'Porridge', date: '2027-01-09', time: '08:05', calories: 370 },
     ]);
   });
 
   it('copies an opened meal to today', async () => {
-    const services = await openEatTab({ meals: [PORRIDGE] });
+    const services = await renderEatTab({ meals: [PORRIDGE] });
     await pressButton(/^Friday, 8 January/);
     await pressButton(/^Porridge/);
     await pressButton('Log again today');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       PORRIDGE,
       { name: 'Porridge', date: '2027-01-09' },
     ]);
@@ -156,7 +156,7 @@ describe('Food search', () => {
     await addFood('Almond butter');
     await pressButton('Save');
 
-    expect(await readStoredMeals(services)).toMatchObject([
+    expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { name: 'Almonds and almond butter', proteinG: 9.3, carbsG: 9, fatG: 22.7 },
     ]);
   });
@@ -173,10 +173,7 @@ describe('Food search', () => {
     await openNewMeal();
     await fillField('Search foods', 'egg');
     await pressButton(/^Egg:/);
-    const addButton = screen.getByRole('button', { name: 'Add to meal' });
-    fireEvent.press(addButton);
-    fireEvent.press(addButton);
-    await advanceTime();
+    await doubleTapButton('Add to meal');
 
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('6.2');
   });
@@ -242,7 +239,7 @@ describe('Food search', () => {
   it('returns to the typed values on the system back button', async () => {
     const services = await openNewMeal();
     await fillFields({ Protein: '12', 'Search foods': 'egg' });
-    await act(async () => services.backButton.pressBack());
+    await pressSystemBack(services);
 
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('12');
   });

@@ -1,22 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState, buildState, PROFILE } from '../../../test/builders';
-import { buildPhotos } from '../../../test/photoFixtures';
-import { advanceTime, fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { buildPhotos } from '../../../test/builders/photos';
+import { buildLapsedState, buildProState, buildState, PROFILE } from '../../../test/builders/state';
+import { advanceTime, renderApp } from '../../../test/drivers/app';
+import { fillField, pressButton, pressButtons } from '../../../test/drivers/controls';
 
-const photos = buildPhotos(
+const PHOTOS = buildPhotos(
   { takenAt: '2026-12-31' },
   { takenAt: '2027-01-05' },
   { takenAt: '2027-01-07', album: 'Side' },
   { takenAt: '2027-01-09' },
 );
 
-async function pressButtons(...names) {
-  for (const name of names) {
-    await pressButton(name);
-  }
-}
-
-async function openGallery(state = buildProState({ photos })) {
+async function openGallery(state = buildProState({ photos: PHOTOS })) {
   const services = await renderApp({ state });
   await pressButton('Gallery');
   return services;
@@ -39,8 +34,8 @@ describe('the grid', () => {
 
   it.each([
     ['free user', buildState()],
-    ['lapsed subscriber', buildLapsedState({ photos })],
-  ])('disables Add photo for a %s', async (_title, state) => {
+    ['lapsed subscriber', buildLapsedState({ photos: PHOTOS })],
+  ])('disables Add photo for a %s', async (_description, state) => {
     await openGallery(state);
 
     expect(screen.getByRole('button', { name: 'Add photo' })).toBeDisabled();
@@ -166,7 +161,7 @@ describe('a photo’s detail', () => {
   });
 
   it('lets a lapsed subscriber delete the photo', async () => {
-    await openGallery(buildLapsedState({ photos }));
+    await openGallery(buildLapsedState({ photos: PHOTOS }));
     await pressButtons(/^9 Jan 2027/, 'Delete photo', 'Delete');
 
     expect(screen.getAllByLabelText(/Not backed up$/)).toHaveLength(3);

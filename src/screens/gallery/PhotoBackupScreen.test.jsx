@@ -1,20 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState, buildState } from '../../../test/builders';
 import {
   buildImageBytes,
   buildPhoto,
   buildPhotoId,
   buildPhotos,
-  seedOtherBackup,
-} from '../../../test/photoFixtures';
-import {
-  fillField,
-  launchApp,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../test/renderApp';
-import { createTestServices } from '../../../test/testStore';
+} from '../../../test/builders/photos';
+import { buildLapsedState, buildProState, buildState } from '../../../test/builders/state';
+import { launchApp, renderApp } from '../../../test/drivers/app';
+import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
+import { renderAccount } from '../../../test/drivers/flows';
+import { seedOtherBackup } from '../../../test/drivers/photoStore';
+import { createTestServices } from '../../../test/drivers/services';
 
 async function openBackupScreen() {
   await pressButton('Account');
@@ -22,8 +18,7 @@ async function openBackupScreen() {
 }
 
 async function pressAccountSwitch(state) {
-  const services = await renderApp({ state });
-  await pressButton('Account');
+  const services = await renderAccount({ state });
   await pressControl('switch', /^Photo backup/);
   return services;
 }

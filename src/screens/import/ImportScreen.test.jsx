@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildProState, buildState, PROFILE } from '../../../test/builders';
-import { buildExportText } from '../../../test/dataTransfer';
-import { buildDripCsv, buildStrongCsv, readFixture } from '../../../test/importFiles';
-import { advanceTime, pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { launchStore, readStoredValues } from '../../../test/testStore';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildDripCsv, buildExportText, buildStrongCsv } from '../../../test/builders/importFiles';
+import { buildProState, buildState, PROFILE } from '../../../test/builders/state';
+import { advanceTime, renderApp } from '../../../test/drivers/app';
+import { pressButton, pressControl } from '../../../test/drivers/controls';
+import { acceptDisclaimer } from '../../../test/drivers/flows';
+import { readFixture } from '../../../test/drivers/importParser';
+import { readStoredValues } from '../../../test/drivers/services';
+import { launchStore } from '../../../test/drivers/store';
 import { listRecords } from '../../domain/monthlyRecords';
 
 const DRIP_CSV = buildDripCsv(
@@ -127,8 +131,7 @@ describe('Import from Welcome', () => {
 
   async function importAndAccept(text) {
     await importFile(text);
-    await pressControl('checkbox', 'I understand and accept');
-    await pressButton('Get started');
+    await acceptDisclaimer();
   }
 
   it('still requires the disclaimer', async () => {

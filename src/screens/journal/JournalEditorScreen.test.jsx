@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { advanceTime, relaunchApp, renderApp } from '../../../test/drivers/app';
 import {
-  advanceTime,
   fillField,
   openTab,
   pickDate,
   pressButton,
   pressControl,
-  relaunchApp,
-  renderApp,
-} from '../../../test/renderApp';
+} from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 const NEW_ENTRY_BUTTON = 'Write today’s entry';
 const STORED_ENTRY_BUTTON = /^Tuesday, 5 January/;
@@ -20,8 +20,9 @@ const JOURNAL_ENTRIES = buildCollection(
 );
 
 async function openEditor(buttonName, buildState = buildProState) {
-  const services = await renderApp({ state: buildState({ journalEntries: JOURNAL_ENTRIES }) });
-  await openTab('Journal');
+  const services = await renderTab('Journal', {
+    state: buildState({ journalEntries: JOURNAL_ENTRIES }),
+  });
   await pressButton(buttonName);
   return services;
 }

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildProState } from '../../../test/builders';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
-import { fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildProState } from '../../../test/builders/state';
+import { fillField, pressButton } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 async function searchJournal(query) {
   const journalEntries = buildCollection(
     buildEntry('2027-01-05', { text: 'Long walk' }),
     buildEntry('2027-01-06', { text: 'Long bath' }),
   );
-  await renderApp({ state: buildProState({ journalEntries }) });
-  await openTab('Journal');
+  await renderTab('Journal', { state: buildProState({ journalEntries }) });
   await pressButton('Search journal');
   await fillField('Search words and tags', query);
 }

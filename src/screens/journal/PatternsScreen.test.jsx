@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { buildMoodHistory } from '../../../test/journalBuilders';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { buildMoodHistory } from '../../../test/builders/journal';
+import { buildLapsedState, buildProState } from '../../../test/builders/state';
+import { pressButton } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 const LOW_LUTEAL_HISTORY = buildMoodHistory(Array(3).fill({ luteal: 2 }));
 
 async function openPatterns(state) {
-  await renderApp({ state });
-  await openTab('Journal');
+  await renderTab('Journal', { state });
   await pressButton(/patterns/i);
 }
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { PRO_ENTITLEMENT } from '../../../test/builders';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { renderApp } from '../../../test/drivers/app';
+import { pressButton } from '../../../test/drivers/controls';
+import { acceptDisclaimer, answerCycleQuestions } from '../../../test/drivers/flows';
 
 async function openFirstQuestion(state = {}) {
   await renderApp({ state, now: '2027-01-19T12:00' });
-  await pressControl('checkbox', 'I understand and accept');
-  await pressButton('Get started');
+  await acceptDisclaimer();
 }
 
 describe('onboarding', () => {
@@ -41,10 +42,7 @@ describe('onboarding', () => {
 
   it('leads a subscriber from her plan to Today', async () => {
     await openFirstQuestion({ entitlement: PRO_ENTITLEMENT });
-    await pressButton('Monday, 4 January');
-    await pressButton('Continue');
-    await pressButton('Continue');
-    await pressButton('Finish');
+    await answerCycleQuestions('Monday, 4 January');
     await pressButton('Continue');
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();

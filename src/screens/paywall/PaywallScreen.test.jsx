@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
-import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildLapsedState, buildProState, PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { advanceTime, renderApp } from '../../../test/drivers/app';
+import { pressButton } from '../../../test/drivers/controls';
+import { renderAccount } from '../../../test/drivers/flows';
 
 async function openPaywall(billingMode) {
   const { billing } = await renderApp();
@@ -11,8 +14,7 @@ async function openPaywall(billingMode) {
 }
 
 async function openSubscription(state) {
-  await renderApp({ state });
-  await pressButton('Account');
+  await renderAccount({ state });
   await pressButton(/Subscription/);
 }
 

@@ -1,26 +1,27 @@
 import { screen } from '@testing-library/react-native';
-import { PROFILE } from '../../../test/builders';
-import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
-import { createTestServices } from '../../../test/testStore';
+import { PROFILE } from '../../../test/builders/state';
+import { launchApp, renderApp } from '../../../test/drivers/app';
+import { pressButton } from '../../../test/drivers/controls';
+import { createTestServices } from '../../../test/drivers/services';
 
-const corruptMonthOptions = { rawValues: { 'phasewell:meals:2026-11': '[{"id":' } };
+const CORRUPT_MONTH_OPTIONS = { rawValues: { 'phasewell:meals:2026-11': '[{"id":' } };
 
 describe('RecoveryScreen', () => {
   it('names the corrupt month', async () => {
-    await renderApp(corruptMonthOptions);
+    await renderApp(CORRUPT_MONTH_OPTIONS);
 
     expect(screen.getByText('November 2026')).toBeOnTheScreen();
   });
 
   it('opens the rest after Continue', async () => {
-    await renderApp(corruptMonthOptions);
+    await renderApp(CORRUPT_MONTH_OPTIONS);
     await pressButton('Continue');
 
     expect(screen.getByLabelText('Day 11, Follicular')).toBeOnTheScreen();
   });
 
   it('shares the raw data', async () => {
-    const services = await renderApp(corruptMonthOptions);
+    const services = await renderApp(CORRUPT_MONTH_OPTIONS);
     await pressButton('Export raw data');
 
     expect(services.exportFiles.getSharedFile().fileName).toBe('phasewell-raw-2027-01-09.json');

@@ -1,22 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildProState } from '../../../test/builders';
-import {
-  advanceTime,
-  fillField,
-  launchApp,
-  openTab,
-  pressButton,
-  pressControl,
-  relaunchApp,
-  renderApp,
-} from '../../../test/renderApp';
-import {
-  buildSet,
-  buildWorkout,
-  buildWorkoutCollection,
-  ROUTINE,
-  SQUAT,
-} from '../../../test/workoutBuilders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildProState } from '../../../test/builders/state';
+import { buildSet, buildWorkout, ROUTINE, SQUAT } from '../../../test/builders/workouts';
+import { advanceTime, launchApp, relaunchApp, setAppStatus } from '../../../test/drivers/app';
+import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 import * as rowRules from '../../domain/workouts/rows';
 
 const WEIGHT_FIELD = 'Back squat set 1 weight in kg';
@@ -34,9 +22,8 @@ function getTimer() {
 
 beforeEach(async () => {
   const sets = [buildSet(SQUAT, 47.5, 10), buildSet(SQUAT, 47.5, 8)];
-  const workouts = buildWorkoutCollection(buildWorkout('2027-01-02', sets));
-  services = await renderApp({ state: buildProState({ workouts, routines: [ROUTINE] }) });
-  await openTab('Train');
+  const workouts = buildCollection(buildWorkout('2027-01-02', sets));
+  services = await renderTab('Train', { state: buildProState({ workouts, routines: [ROUTINE] }) });
   await pressButton('Start routine Strength');
 });
 
@@ -117,9 +104,9 @@ describe('the rest timer', () => {
 
   it('shows 0:30 after a 60 s lock, and 0:00 after a kill and 60 s more', async () => {
     await pressButton('Start timer');
-    await act(async () => services.appState.setStatus('background'));
+    await setAppStatus(services, 'background');
     await advanceTime(60_000);
-    await act(async () => services.appState.setStatus('active'));
+    await setAppStatus(services, 'active');
     expect(getTimer()).toHaveTextContent(/0:30/);
 
     screen.unmount();

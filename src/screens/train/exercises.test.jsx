@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildProState } from '../../../test/builders';
-import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import {
-  buildSet,
-  buildWorkout,
-  buildWorkoutCollection,
-  CUSTOM_EXERCISE,
-} from '../../../test/workoutBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildProState } from '../../../test/builders/state';
+import { buildSet, buildWorkout, CUSTOM_EXERCISE } from '../../../test/builders/workouts';
+import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
+import { renderTab } from '../../../test/drivers/flows';
 
 async function searchPicker(query) {
   await pressButton('New workout');
@@ -20,12 +17,13 @@ async function openCustomExercise() {
 }
 
 beforeEach(async () => {
-  const workouts = buildWorkoutCollection(
+  const workouts = buildCollection(
     buildWorkout('2027-01-01', [buildSet(CUSTOM_EXERCISE, 45, 10)]),
     buildWorkout('2027-01-08', [buildSet(CUSTOM_EXERCISE, 60, 10)]),
   );
-  await renderApp({ state: buildProState({ workouts, customExercises: [CUSTOM_EXERCISE] }) });
-  await openTab('Train');
+  await renderTab('Train', {
+    state: buildProState({ workouts, customExercises: [CUSTOM_EXERCISE] }),
+  });
 });
 
 describe('the exercise picker', () => {

@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
-import { readStoredValues } from '../../../test/testStore';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildLapsedState, buildProState } from '../../../test/builders/state';
 import {
   BENCH_PRESS,
   buildSet,
   buildWorkout,
-  buildWorkoutCollection,
   ROUTINE,
   SQUAT,
-} from '../../../test/workoutBuilders';
+} from '../../../test/builders/workouts';
+import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
+import { addExercise, renderTab } from '../../../test/drivers/flows';
+import { readStoredRecords } from '../../../test/drivers/services';
 
 const [SQUAT_ENTRY, BENCH_PRESS_ENTRY] = ROUTINE.exercises;
 const STORED_FIELDS = {
   routines: [ROUTINE],
-  workouts: buildWorkoutCollection(
+  workouts: buildCollection(
     buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10), buildSet(BENCH_PRESS, 30, 10)]),
   ),
 };
@@ -22,12 +23,7 @@ const STORED_FIELDS = {
 let services;
 
 async function openTrain(state = buildProState(STORED_FIELDS)) {
-  services = await renderApp({ state });
-  await openTab('Train');
-}
-
-async function readStoredRoutines() {
-  return JSON.parse((await readStoredValues(services))['phasewell:routines']);
+  services = await renderTab('Train', { state });
 }
 
 describe('a new routine', () => {
@@ -36,12 +32,10 @@ describe('a new routine', () => {
   it('is created from picked exercises, with three sets each', async () => {
     await pressButton('Create routine');
     await fillField('Routine name', 'Fridays');
-    await pressButton('Add exercise');
-    await pressControl('checkbox', 'Back squat');
-    await pressButton('Add 1 exercise');
+    await addExercise('Back squat');
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toMatchObject([
+    expect(await readStoredRecords(services, 'routines')).toMatchObject([
       ROUTINE,
       { name: 'Fridays', exercises: [{ exerciseId: SQUAT.id, setCount: 3 }] },
     ]);
@@ -53,7 +47,7 @@ describe('a new routine', () => {
     await pressButton('Save as routine');
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toMatchObject([
+    expect(await readStoredRecords(services, 'routines')).toMatchObject([
       ROUTINE,
       { name: 'Leg day', exercises: [{ ...SQUAT_ENTRY, setCount: 1 }, BENCH_PRESS_ENTRY] },
     ]);
@@ -86,7 +80,7 @@ describe('the routine editor', () => {
     await pressButton('Increase sets of Back squat');
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toEqual([
+    expect(await readStoredRecords(services, 'routines')).toEqual([
       { ...ROUTINE, exercises: [{ ...SQUAT_ENTRY, setCount: 3 }, BENCH_PRESS_ENTRY] },
     ]);
   });
@@ -99,7 +93,7 @@ describe('the routine editor', () => {
     await pressButton(menuItem);
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toEqual([{ ...ROUTINE, exercises }]);
+    expect(await readStoredRecords(services, 'routines')).toEqual([{ ...ROUTINE, exercises }]);
   });
 
   it('asks before a changed set count is discarded', async () => {
@@ -140,7 +134,9 @@ describe('the summary of a routine’s workout', () => {
     await pressButton('Update routine');
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toEqual([{ ...ROUTINE, exercises: [SQUAT_ENTRY] }]);
+    expect(await readStoredRecords(services, 'routines')).toEqual([
+      { ...ROUTINE, exercises: [SQUAT_ENTRY] },
+    ]);
   });
 
   it('offers no update if the workout matches the routine', async () => {
@@ -166,6 +162,6 @@ describe('a starter routine', () => {
     await pressButton('Edit routine');
     await pressButton('Save');
 
-    expect(await readStoredRoutines()).toMatchObject([{ name: 'No equipment' }]);
+    expect(await readStoredRecords(services, 'routines')).toMatchObject([{ name: 'No equipment' }]);
   });
 });

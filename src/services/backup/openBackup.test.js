@@ -1,11 +1,7 @@
 import { createFakeBackupApi } from '../../../dev/fakes/createFakeBackupApi';
 import { createWebCrypto } from '../../../dev/fakes/createWebCrypto';
-import {
-  buildImageBytes,
-  buildPhoto,
-  buildPhotoId,
-  OTHER_PHONE_CODE,
-} from '../../../test/photoFixtures';
+import { buildImageBytes, buildPhoto, buildPhotoId } from '../../../test/builders/photos';
+import { OTHER_PHONE_CODE } from '../../../test/drivers/photoStore';
 import { openBackup } from './openBackup';
 
 // The token of OTHER_PHONE_CODE and a ciphertext of photo 1. Every release must be able to read it.

@@ -1,9 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { buildState } from '../../../test/builders';
-import { advanceTime, pressButton } from '../../../test/renderApp';
-import { createTestServices } from '../../../test/testStore';
+import { buildState } from '../../../test/builders/state';
+import { advanceTime } from '../../../test/drivers/app';
+import { pressButton } from '../../../test/drivers/controls';
+import { createTestServices } from '../../../test/drivers/services';
 import { App } from '../../App';
 import { NativeDatePicker } from './NativeDatePicker';
 

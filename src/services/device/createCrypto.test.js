@@ -11,10 +11,10 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => array.fill(7),
 }));
 
-const plaintext = Uint8Array.of(1);
-const ciphertext = Uint8Array.of(2);
-const additionalData = Uint8Array.of(3);
-const importedKey = { text: 'ff', encoding: 'hex' };
+const PLAINTEXT = Uint8Array.of(1);
+const CIPHERTEXT = Uint8Array.of(2);
+const ADDITIONAL_DATA = Uint8Array.of(3);
+const IMPORTED_KEY = { text: 'ff', encoding: 'hex' };
 
 describe('createCrypto', () => {
   const crypto = createCrypto();
@@ -29,14 +29,28 @@ describe('createCrypto', () => {
   });
 
   it('encrypts to the combined form', async () => {
-    expect(await crypto.encryptBytes({ key: 'ff', plaintext, additionalData })).toEqual(ciphertext);
-    expect(aesEncryptAsync).toHaveBeenCalledWith(plaintext, importedKey, { additionalData });
+    expect(
+      await crypto.encryptBytes({
+        key: 'ff',
+        plaintext: PLAINTEXT,
+        additionalData: ADDITIONAL_DATA,
+      }),
+    ).toEqual(CIPHERTEXT);
+    expect(aesEncryptAsync).toHaveBeenCalledWith(PLAINTEXT, IMPORTED_KEY, {
+      additionalData: ADDITIONAL_DATA,
+    });
   });
 
   it('decrypts the combined form', async () => {
-    expect(await crypto.decryptBytes({ key: 'ff', ciphertext, additionalData })).toEqual(plaintext);
-    expect(aesDecryptAsync).toHaveBeenCalledWith({ combined: ciphertext }, importedKey, {
-      additionalData,
+    expect(
+      await crypto.decryptBytes({
+        key: 'ff',
+        ciphertext: CIPHERTEXT,
+        additionalData: ADDITIONAL_DATA,
+      }),
+    ).toEqual(PLAINTEXT);
+    expect(aesDecryptAsync).toHaveBeenCalledWith({ combined: CIPHERTEXT }, IMPORTED_KEY, {
+      additionalData: ADDITIONAL_DATA,
     });
   });
 });

@@ -1,13 +1,13 @@
 import { SCENARIOS } from '../../../dev/scenarios/scenarios';
-import { buildLapsedState, buildProState, buildState } from '../../../test/builders';
+import { buildLapsedState, buildProState, buildState } from '../../../test/builders/state';
+import { ROUTINE } from '../../../test/builders/workouts';
+import { createTestServices, interruptWritesAfter } from '../../../test/drivers/services';
 import {
-  createTestServices,
+  createProStore,
   createTestStore,
-  interruptWritesAfter,
   launchStore,
   relaunchStore,
-} from '../../../test/testStore';
-import { ROUTINE } from '../../../test/workoutBuilders';
+} from '../../../test/drivers/store';
 import { listRecords } from '../../domain/monthlyRecords';
 import { updateRow } from '../../domain/workouts/blocks';
 import { getDurationMinutes } from '../../domain/workouts/workout';
@@ -105,7 +105,7 @@ describe('finishWorkout', () => {
   });
 
   it('refuses a workout without sets', async () => {
-    const { actions } = await createTestStore({ state: buildProState() });
+    const { actions } = await createProStore();
     actions.startWorkout(ROUTINE);
 
     expect(() => actions.finishWorkout()).toThrow('Log at least one set');
@@ -160,7 +160,7 @@ describe('logging a set with ten years of history', () => {
     const { workouts, routines } = await SCENARIOS.proTenYears.buildState(
       await createTestServices(),
     );
-    appStore = await createTestStore({ state: buildProState({ workouts }) });
+    appStore = await createProStore({ workouts });
     appStore.actions.startWorkout(routines[0]);
     await appStore.actions.flushWrites();
   });

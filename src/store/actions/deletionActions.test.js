@@ -1,8 +1,14 @@
-import { PRO_ENTITLEMENT } from '../../../test/builders';
-import { buildFullState } from '../../../test/buildFullState';
-import { buildMeal } from '../../../test/mealBuilders';
-import { createBackupStore, deferNextCall, runPendingWork } from '../../../test/photoFixtures';
-import { createTestServices, interruptWritesAfter, launchStore } from '../../../test/testStore';
+import { buildFullState } from '../../../test/builders/fullState';
+import { buildMeal } from '../../../test/builders/meals';
+import { PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { createBackupStore } from '../../../test/drivers/photoStore';
+import {
+  createTestServices,
+  deferNextCall,
+  interruptWritesAfter,
+  runPendingWork,
+} from '../../../test/drivers/services';
+import { launchStore } from '../../../test/drivers/store';
 
 const EXPECTED_REMAINS = {
   keys: ['phasewell:entitlement', 'phasewell:formatVersion'],

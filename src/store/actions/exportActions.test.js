@@ -1,18 +1,14 @@
-import { SCENARIOS } from '../../../dev/scenarios/scenarios';
-import { seedServices } from '../../../dev/scenarios/seedServices';
-import { buildCycle, EXPIRED_ENTITLEMENT } from '../../../test/builders';
-import { buildFullState } from '../../../test/buildFullState';
-import { exportText, getPortableRecords, importText } from '../../../test/dataTransfer';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
-import { buildMeals } from '../../../test/mealBuilders';
-import { buildPhotos } from '../../../test/photoFixtures';
-import {
-  createTestServices,
-  createTestStore,
-  launchStore,
-  relaunchStore,
-} from '../../../test/testStore';
-import { buildSet, buildWorkout, CUSTOM_EXERCISE, SQUAT } from '../../../test/workoutBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildFullState } from '../../../test/builders/fullState';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildMeals } from '../../../test/builders/meals';
+import { buildPhotos } from '../../../test/builders/photos';
+import { EXPIRED_ENTITLEMENT } from '../../../test/builders/state';
+import { buildSet, buildWorkout, CUSTOM_EXERCISE, SQUAT } from '../../../test/builders/workouts';
+import { exportText, getPortableRecords, importText } from '../../../test/drivers/dataTransfer';
+import { createScenarioStore } from '../../../test/drivers/scenarioStore';
+import { createTestStore, relaunchStore } from '../../../test/drivers/store';
 
 async function exportState(state) {
   return JSON.parse(await exportText(await createTestStore({ state })));
@@ -91,9 +87,7 @@ describe('export, Delete all data, then import', () => {
   }
 
   it('restores ten years of records', async () => {
-    const services = await createTestServices();
-    await seedServices(services, SCENARIOS.proTenYears);
-    const appStore = await launchStore(services);
+    const appStore = await createScenarioStore('proTenYears');
     const expectedRecords = getPortableRecords(appStore);
 
     expect(await runRoundTrip(appStore)).toEqual(expectedRecords);
@@ -104,7 +98,7 @@ describe('export, Delete all data, then import', () => {
       'dates ahead of today after westward travel': {
         cycles: [buildCycle('2026-12-12'), buildCycle('2027-01-10', null)],
         workouts: buildCollection(buildWorkout('2027-01-10')),
-        meals: buildMeals([{ date: '2027-01-11' }]),
+        meals: buildMeals({ date: '2027-01-11' }),
         journalEntries: buildCollection(buildEntry('2027-01-10')),
         photos: buildPhotos({ takenAt: '2027-01-10' }),
       },
@@ -114,7 +108,7 @@ describe('export, Delete all data, then import', () => {
         workouts: buildCollection(
           buildWorkout('2027-01-05', undefined, { name: '"'.repeat(80), note: '\\'.repeat(2000) }),
         ),
-        meals: buildMeals([{ name: '食'.repeat(80) }]),
+        meals: buildMeals({ name: '食'.repeat(80) }),
         journalEntries: buildCollection(
           buildEntry('2027-01-08', {
             text: '🙂'.repeat(2500),
@@ -125,10 +119,10 @@ describe('export, Delete all data, then import', () => {
         photos: buildPhotos({ album: 'a'.repeat(40), note: 'n'.repeat(500) }),
       },
       'the largest computed calories, and overridden ones': {
-        meals: buildMeals([
+        meals: buildMeals(
           { proteinG: 500, carbsG: 500, fatG: 500, calories: 8500 },
           { time: '13:00', calories: 0, caloriesOverridden: true },
-        ]),
+        ),
       },
       'unrounded imported weights': {
         workouts: buildCollection(

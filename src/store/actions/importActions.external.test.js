@@ -1,18 +1,11 @@
-import { buildCycle, buildProState, buildState } from '../../../test/builders';
-import { importText } from '../../../test/dataTransfer';
-import {
-  buildDripCsv,
-  buildStrongCsv,
-  getSkipCounts,
-  readFixture,
-} from '../../../test/importFiles';
-import { createTestStore } from '../../../test/testStore';
-import { SQUAT } from '../../../test/workoutBuilders';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildDripCsv, buildStrongCsv } from '../../../test/builders/importFiles';
+import { buildState } from '../../../test/builders/state';
+import { SQUAT } from '../../../test/builders/workouts';
+import { importText } from '../../../test/drivers/dataTransfer';
+import { getSkipCounts, readFixture } from '../../../test/drivers/importParser';
+import { createProStore, createTestStore } from '../../../test/drivers/store';
 import { listRecords } from '../../domain/monthlyRecords';
-
-function createProStore() {
-  return createTestStore({ state: buildProState() });
-}
 
 function listWorkouts({ store }) {
   return listRecords(store.getState().workouts);

@@ -1,29 +1,21 @@
-import { buildCycle, PRO_ENTITLEMENT, PROFILE } from '../../../test/builders';
-import { buildFullState } from '../../../test/buildFullState';
-import {
-  buildExportText,
-  exportText,
-  getPortableRecords,
-  importText,
-} from '../../../test/dataTransfer';
-import { getSkipCounts } from '../../../test/importFiles';
-import { buildEntry } from '../../../test/journalBuilders';
-import { buildMeal } from '../../../test/mealBuilders';
-import { buildPhoto } from '../../../test/photoFixtures';
-import {
-  createTestServices,
-  createTestStore,
-  launchStore,
-  readStoredValues,
-  relaunchStore,
-} from '../../../test/testStore';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildFullState } from '../../../test/builders/fullState';
+import { buildExportText } from '../../../test/builders/importFiles';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildMeal } from '../../../test/builders/meals';
+import { buildPhoto } from '../../../test/builders/photos';
+import { PRO_ENTITLEMENT, PROFILE } from '../../../test/builders/state';
 import {
   buildSet,
   buildWorkout,
   CUSTOM_EXERCISE,
   ROUTINE,
   SQUAT,
-} from '../../../test/workoutBuilders';
+} from '../../../test/builders/workouts';
+import { exportText, getPortableRecords, importText } from '../../../test/drivers/dataTransfer';
+import { getSkipCounts } from '../../../test/drivers/importParser';
+import { createTestServices, readStoredValues } from '../../../test/drivers/services';
+import { createTestStore, launchStore, relaunchStore } from '../../../test/drivers/store';
 import { listRecords } from '../../domain/monthlyRecords';
 import { selectAccessLevel } from '../access';
 

@@ -1,6 +1,7 @@
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { buildCollection, buildEntry } from '../../../test/journalBuilders';
-import { createTestStore, relaunchStore } from '../../../test/testStore';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildEntry } from '../../../test/builders/journal';
+import { buildLapsedState, buildProState } from '../../../test/builders/state';
+import { createTestStore, relaunchStore } from '../../../test/drivers/store';
 import { listRecords } from '../../domain/monthlyRecords';
 
 const TODAY = '2027-01-09';

@@ -1,14 +1,10 @@
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { buildMeal, buildMeals } from '../../../test/mealBuilders';
-import { createTestStore, relaunchStore } from '../../../test/testStore';
-
-function createProStore(meals = []) {
-  return createTestStore({ state: buildProState({ meals: buildMeals(meals) }) });
-}
+import { buildMeal, buildMeals } from '../../../test/builders/meals';
+import { buildLapsedState, buildProState } from '../../../test/builders/state';
+import { createProStore, createTestStore, relaunchStore } from '../../../test/drivers/store';
 
 describe('saveMeal', () => {
   it('moves and restamps a meal whose date changes', async () => {
-    const appStore = await createProStore([buildMeal()]);
+    const appStore = await createProStore({ meals: buildMeals(buildMeal()) });
     appStore.actions.saveMeal({ ...buildMeal(), date: '2026-12-31' }, buildMeal());
 
     const { store } = await relaunchStore(appStore);
@@ -18,7 +14,9 @@ describe('saveMeal', () => {
   });
 
   it('writes only the meal’s month', async () => {
-    const { actions, services } = await createProStore([{ date: '2026-12-31' }]);
+    const { actions, services } = await createProStore({
+      meals: buildMeals({ date: '2026-12-31' }),
+    });
     await actions.flushWrites();
     const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
     actions.saveMeal(buildMeal());
@@ -41,7 +39,7 @@ describe('saveMeal', () => {
 
   it('accepts an edit of a meal whose stored date is after today', async () => {
     const meal = buildMeal({ date: '2027-01-10' });
-    const { actions, store } = await createProStore([meal]);
+    const { actions, store } = await createProStore({ meals: buildMeals(meal) });
     actions.saveMeal({ ...meal, name: 'Airport lunch' }, meal);
 
     expect(store.getState().meals['2027-01']).toMatchObject([{ name: 'Airport lunch' }]);

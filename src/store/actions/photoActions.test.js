@@ -1,11 +1,10 @@
 import {
   createBackupStore,
   createPhotoStore,
-  deferNextCall,
   OTHER_PHONE_CODE,
-  runPendingWork,
   seedOtherBackup,
-} from '../../../test/photoFixtures';
+} from '../../../test/drivers/photoStore';
+import { deferNextCall, runPendingWork } from '../../../test/drivers/services';
 import { deriveToken } from '../../services/backup/openBackup';
 import { SECRETS_KEY } from '../backup/createBackupSecrets';
 

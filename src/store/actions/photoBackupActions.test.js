@@ -1,14 +1,7 @@
-import { buildLapsedState, buildProState, PROFILE } from '../../../test/builders';
-import {
-  buildPhoto,
-  buildPhotoId,
-  buildPhotos,
-  createBackupStore,
-  createPhotoStore,
-  deferNextCall,
-  runPendingWork,
-} from '../../../test/photoFixtures';
-import { readStoredValues } from '../../../test/testStore';
+import { buildPhoto, buildPhotoId, buildPhotos } from '../../../test/builders/photos';
+import { buildLapsedState, buildProState, PROFILE } from '../../../test/builders/state';
+import { createBackupStore, createPhotoStore } from '../../../test/drivers/photoStore';
+import { deferNextCall, readStoredValues, runPendingWork } from '../../../test/drivers/services';
 import { openBackup } from '../../services/backup/openBackup';
 import { SECRETS_KEY } from '../backup/createBackupSecrets';
 
@@ -81,7 +74,7 @@ describe('uploads', () => {
   describe.each([
     ['reconnect', reconnectStore],
     ['launch', (app) => app.relaunchStore()],
-  ])('on %s', (_title, triggerRetry) => {
+  ])('on %s', (_description, triggerRetry) => {
     it('retries a photo that ran out of attempts', async () => {
       const app = await triggerRetry(await createStoreWithFailedPhoto('serverError'));
 
@@ -145,7 +138,7 @@ describe('remote deletes', () => {
   it.each([
     ['one photo', (actions) => actions.deletePhoto(buildPhotoId(1))],
     ['every copy', (actions) => actions.disablePhotoBackup({ shouldDeleteCopies: true })],
-  ])('of %s survive a restart', async (_title, requestDeletion) => {
+  ])('of %s survive a restart', async (_description, requestDeletion) => {
     const app = await createStoreWithPhoto();
     await app.setNetworkMode('offline');
     await requestDeletion(app.actions);

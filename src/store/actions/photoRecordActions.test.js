@@ -1,13 +1,7 @@
-import { buildLapsedState } from '../../../test/builders';
-import {
-  buildPhoto,
-  buildPhotoId,
-  buildPhotos,
-  createPhotoStore,
-  launchPhotoStore,
-  runPendingWork,
-} from '../../../test/photoFixtures';
-import { interruptWritesAfter } from '../../../test/testStore';
+import { buildPhoto, buildPhotoId, buildPhotos } from '../../../test/builders/photos';
+import { buildLapsedState } from '../../../test/builders/state';
+import { createPhotoStore, launchPhotoStore } from '../../../test/drivers/photoStore';
+import { interruptWritesAfter, runPendingWork } from '../../../test/drivers/services';
 
 describe('addPhoto', () => {
   it('stores the photo with a relative path and the phase of its date', async () => {
@@ -110,7 +104,7 @@ describe('a lapsed subscriber', () => {
     ['add a photo', (app) => app.addPhoto(2)],
     ['edit a photo', async (app) => app.actions.editPhoto(buildPhoto(1))],
     ['turn backup on', (app) => app.actions.enablePhotoBackup()],
-  ])('cannot %s', async (_title, runAction) => {
+  ])('cannot %s', async (_description, runAction) => {
     await expect(runAction(await createPhotoStore(state))).rejects.toMatchObject({
       kind: 'proRequired',
     });

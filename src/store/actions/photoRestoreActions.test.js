@@ -1,16 +1,12 @@
-import { buildProState, buildState } from '../../../test/builders';
+import { buildImageBytes, buildPhotoId, buildPhotos } from '../../../test/builders/photos';
+import { buildProState, buildState } from '../../../test/builders/state';
 import {
-  buildImageBytes,
-  buildPhotoId,
-  buildPhotos,
   createBackupStore,
   createPhotoStore,
-  deferNextCall,
   OTHER_PHONE_CODE,
-  runPendingWork,
   seedOtherBackup,
-} from '../../../test/photoFixtures';
-import { readStoredValues } from '../../../test/testStore';
+} from '../../../test/drivers/photoStore';
+import { deferNextCall, readStoredValues, runPendingWork } from '../../../test/drivers/services';
 import { BackupError } from '../../services/backup/BackupError';
 import { SECRETS_KEY } from '../backup/createBackupSecrets';
 
@@ -114,7 +110,7 @@ describe('deleting the source', () => {
   it.each([
     ['is corrupt', 'finished', async () => new Uint8Array(40)],
     ['times out', 'paused', () => Promise.reject(new BackupError('timeout'))],
-  ])('is not offered if one download %s', async (_title, status, downloadPhoto) => {
+  ])('is not offered if one download %s', async (_description, status, downloadPhoto) => {
     const app = await addSource(await createPhotoStore());
     jest.spyOn(app.services.backupApi, 'downloadPhoto').mockImplementationOnce(downloadPhoto);
 

@@ -1,16 +1,11 @@
-import { SCENARIOS } from '../../../dev/scenarios/scenarios';
-import { seedServices } from '../../../dev/scenarios/seedServices';
-import { buildCycle, buildState } from '../../../test/builders';
-import { buildFullState } from '../../../test/buildFullState';
-import { getPortableRecords, importText } from '../../../test/dataTransfer';
-import { getSkipCounts } from '../../../test/importFiles';
-import {
-  createTestServices,
-  createTestStore,
-  launchStore,
-  readStoredValues,
-  relaunchStore,
-} from '../../../test/testStore';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildFullState } from '../../../test/builders/fullState';
+import { buildState } from '../../../test/builders/state';
+import { getPortableRecords, importText } from '../../../test/drivers/dataTransfer';
+import { getSkipCounts } from '../../../test/drivers/importParser';
+import { createScenarioStore } from '../../../test/drivers/scenarioStore';
+import { createTestServices, readStoredValues } from '../../../test/drivers/services';
+import { createTestStore, launchStore, relaunchStore } from '../../../test/drivers/store';
 import { addDays } from '../../domain/dates';
 import { addRecords, listRecords } from '../../domain/monthlyRecords';
 import { createAppStore } from '../createAppStore';
@@ -18,7 +13,7 @@ import { createAppStore } from '../createAppStore';
 const TRUNCATED_JSON = '[{"id":"5d0c';
 const INTACT_CYCLE = buildCycle('2026-12-01');
 const TRUNCATED_CYCLES = `[${JSON.stringify(INTACT_CYCLE)},{"id":"5d0c`;
-const corruptMonthOptions = {
+const CORRUPT_MONTH_OPTIONS = {
   state: buildState({ meals: { '2027-01': [{ id: 'meal', date: '2027-01-02' }] } }),
   rawValues: { 'phasewell:meals:2026-11': TRUNCATED_JSON },
 };
@@ -53,7 +48,7 @@ describe('hydrateStore', () => {
   });
 
   it('writes nothing after a failure', async () => {
-    const services = await createTestServices(corruptMonthOptions);
+    const services = await createTestServices(CORRUPT_MONTH_OPTIONS);
     const expectedValues = await readStoredValues(services);
     const { actions } = await launchStore(services);
     await actions.refreshEntitlement();
@@ -119,10 +114,9 @@ describe('reportCrash', () => {
   });
 
   it('names no value of six months of records', async () => {
-    const services = await createTestServices();
-    await seedServices(services, SCENARIOS.pro);
+    const appStore = await createScenarioStore('pro');
 
-    expect(diagnoseStore(await launchStore(services))).toEqual({ kind: 'crash', corruptKeys: [] });
+    expect(diagnoseStore(appStore)).toEqual({ kind: 'crash', corruptKeys: [] });
   });
 
   it('names no unfinished record, timer, reminder or queue', async () => {
@@ -159,7 +153,7 @@ describe('quarantineCorruptValues', () => {
   });
 
   it('moves the value to a corrupt: key', async () => {
-    const { actions, services } = await createTestStore(corruptMonthOptions);
+    const { actions, services } = await createTestStore(CORRUPT_MONTH_OPTIONS);
     await actions.quarantineCorruptValues();
     const entries = Object.entries(await readStoredValues(services));
 
@@ -169,32 +163,32 @@ describe('quarantineCorruptValues', () => {
   });
 
   it('opens the other months', async () => {
-    const { store, actions } = await createTestStore(corruptMonthOptions);
+    const { store, actions } = await createTestStore(CORRUPT_MONTH_OPTIONS);
     await actions.quarantineCorruptValues();
 
     expect(listRecords(store.getState().meals)).toMatchObject([{ id: 'meal' }]);
   });
 
   it('keeps the original value if the copy cannot be written', async () => {
-    const { actions, services } = await createTestStore(corruptMonthOptions);
+    const { actions, services } = await createTestStore(CORRUPT_MONTH_OPTIONS);
     services.keyValueStorage.setMode('diskFull');
 
     await expect(actions.quarantineCorruptValues()).rejects.toThrow('No space left');
-    expect(await readStoredValues(services)).toMatchObject(corruptMonthOptions.rawValues);
+    expect(await readStoredValues(services)).toMatchObject(CORRUPT_MONTH_OPTIONS.rawValues);
   });
 });
 
 describe('shareRawData', () => {
   it('shares the readable values and lists the other keys', async () => {
     const rawValues = {
-      ...corruptMonthOptions.rawValues,
+      ...CORRUPT_MONTH_OPTIONS.rawValues,
       'phasewell:routines': 'x'.repeat(3_000_000),
     };
     const { actions, services } = await createTestStore({ rawValues });
     await actions.shareRawData();
 
     expect(JSON.parse(services.exportFiles.getSharedFile().text)).toMatchObject({
-      values: corruptMonthOptions.rawValues,
+      values: CORRUPT_MONTH_OPTIONS.rawValues,
       unreadableKeys: ['phasewell:routines'],
     });
   });

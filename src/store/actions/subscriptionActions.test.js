@@ -1,5 +1,6 @@
-import { buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
-import { createTestServices, createTestStore, launchStore } from '../../../test/testStore';
+import { buildProState, PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { createTestServices } from '../../../test/drivers/services';
+import { createProStore, createTestStore, launchStore } from '../../../test/drivers/store';
 import { PRODUCT_IDS } from '../../domain/entitlement';
 import { createUnavailableBilling } from '../../services/billing';
 
@@ -15,7 +16,7 @@ describe('refreshEntitlement', () => {
   });
 
   it('leaves the cached entitlement unchanged when the store is unreachable', async () => {
-    const { store, actions, services } = await createTestStore({ state: buildProState() });
+    const { store, actions, services } = await createProStore();
     services.billing.setMode('offline');
     await actions.refreshEntitlement();
 

@@ -1,19 +1,16 @@
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import { createTestStore, relaunchStore } from '../../../test/testStore';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildLapsedState } from '../../../test/builders/state';
 import {
   buildSet,
   buildWorkout,
-  buildWorkoutCollection,
   CUSTOM_EXERCISE,
   ROUTINE,
   SQUAT,
-} from '../../../test/workoutBuilders';
+} from '../../../test/builders/workouts';
+import { createProStore, createTestStore, relaunchStore } from '../../../test/drivers/store';
 
 const WORKOUT = buildWorkout('2027-01-08', [buildSet(SQUAT, 233, 5, 'lb')]);
-
-function createProStore(fields = { workouts: buildWorkoutCollection(WORKOUT) }) {
-  return createTestStore({ state: buildProState(fields) });
-}
+const STORED_FIELDS = { workouts: buildCollection(WORKOUT) };
 
 describe('the write guard', () => {
   it.each([
@@ -32,7 +29,7 @@ describe('the write guard', () => {
 
 describe('a finished workout', () => {
   it('moves to its new month and is restamped when redated', async () => {
-    const appStore = await createProStore();
+    const appStore = await createProStore(STORED_FIELDS);
     appStore.actions.saveWorkout({ ...WORKOUT, date: '2026-12-31' });
     const { store } = await relaunchStore(appStore);
 
@@ -42,7 +39,7 @@ describe('a finished workout', () => {
   });
 
   it('cannot be redated to the future', async () => {
-    const { actions } = await createProStore();
+    const { actions } = await createProStore(STORED_FIELDS);
 
     expect(() => actions.saveWorkout({ ...WORKOUT, date: '2027-01-10' })).toThrow(
       'A workout can’t be dated in the future.',
@@ -51,21 +48,21 @@ describe('a finished workout', () => {
 
   it('stays editable when westward travel puts its date after today', async () => {
     const workout = buildWorkout('2027-01-10');
-    const { actions, store } = await createProStore({ workouts: buildWorkoutCollection(workout) });
+    const { actions, store } = await createProStore({ workouts: buildCollection(workout) });
     actions.saveWorkout({ ...workout, name: 'Hotel gym' });
 
     expect(store.getState().workouts['2027-01'][0].name).toBe('Hotel gym');
   });
 
   it('cannot be saved with a set out of range', async () => {
-    const { actions } = await createProStore();
+    const { actions } = await createProStore(STORED_FIELDS);
     const workout = buildWorkout('2027-01-08', [buildSet(SQUAT, 50, 201)]);
 
     expect(() => actions.saveWorkout(workout)).toThrow('Enter a whole number from 1 to 200.');
   });
 
   it('keeps a 233 lb set after ten changes of the profile unit', async () => {
-    const { actions, store } = await createProStore();
+    const { actions, store } = await createProStore(STORED_FIELDS);
     for (let index = 0; index < 10; index += 1) {
       actions.saveProfileSettings({ weightUnit: index % 2 === 0 ? 'lb' : 'kg' });
     }
@@ -88,7 +85,7 @@ describe('saveRoutine', () => {
 
 describe('a custom exercise', () => {
   it('cannot take the name of a library exercise', async () => {
-    const { actions } = await createProStore();
+    const { actions } = await createProStore(STORED_FIELDS);
 
     expect(() => actions.saveCustomExercise({ ...CUSTOM_EXERCISE, name: 'back squat' })).toThrow(
       'There is already an exercise with this name.',
@@ -99,16 +96,14 @@ describe('a custom exercise', () => {
     [
       'logged sets',
       {
-        workouts: buildWorkoutCollection(
-          buildWorkout('2026-06-01', [buildSet(CUSTOM_EXERCISE, 40, 10)]),
-        ),
+        workouts: buildCollection(buildWorkout('2026-06-01', [buildSet(CUSTOM_EXERCISE, 40, 10)])),
       },
     ],
     [
       'a routine',
       { routines: [{ ...ROUTINE, exercises: [{ exerciseId: CUSTOM_EXERCISE.id, setCount: 3 }] }] },
     ],
-  ])('with %s is archived instead of deleted', async (_title, fields) => {
+  ])('with %s is archived instead of deleted', async (_description, fields) => {
     const { actions, store } = await createProStore({
       customExercises: [CUSTOM_EXERCISE],
       ...fields,

@@ -1,5 +1,5 @@
-import { buildState } from '../../../test/builders';
-import { createTestStore } from '../../../test/testStore';
+import { buildState } from '../../../test/builders/state';
+import { createTestStore } from '../../../test/drivers/store';
 import { isAppLocked } from '../../domain/appLock';
 import { startAppLockMonitor } from './appLockMonitor';
 

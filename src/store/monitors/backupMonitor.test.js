@@ -1,11 +1,7 @@
 import * as fc from 'fast-check';
 import { encodeJpegDataUri } from '../../../dev/fakes/jpegDataUri';
-import {
-  buildImageBytes,
-  buildPhoto,
-  createBackupStore,
-  launchPhotoStore,
-} from '../../../test/photoFixtures';
+import { buildImageBytes, buildPhoto } from '../../../test/builders/photos';
+import { createBackupStore, launchPhotoStore } from '../../../test/drivers/photoStore';
 import { BackupError } from '../../services/backup/BackupError';
 
 // Storage is either faster or slower than the network.
@@ -114,7 +110,7 @@ const OPERATIONS = {
   },
 };
 
-const stepArbitrary = fc.record({
+const STEP_ARBITRARY = fc.record({
   operationName: fc.constantFrom('addPhoto', ...Object.keys(OPERATIONS)),
   index: fc.nat(59),
   delayMs: fc.constantFrom(0, 15, 35, 80, 170, 400, 3000, 40_000),
@@ -147,7 +143,7 @@ async function readPhotosById(photos, readBytes) {
 describe('the backup queue', () => {
   it('leaves the server with exactly the phone’s photos after any interleaving', async () => {
     const property = fc.asyncProperty(
-      fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
+      fc.array(STEP_ARBITRARY, { maxLength: 40, size: 'max' }),
       fc.constantFrom(...STORAGE_LATENCIES_MS),
       async (steps, storageLatencyMs) => {
         const { app, backup, services } = await runSimulation(steps, storageLatencyMs);

@@ -1,4 +1,4 @@
-import { createMonitoredStore } from '../../../test/monitoredStore';
+import { createMonitoredStore } from '../../../test/drivers/store';
 
 describe('startClockMonitor', () => {
   it('updates today at midnight', async () => {

@@ -1,5 +1,6 @@
-import { buildProState, PRO_ENTITLEMENT } from '../../../test/builders';
-import { createMonitoredStore } from '../../../test/monitoredStore';
+import { buildProState, PRO_ENTITLEMENT } from '../../../test/builders/state';
+import { resumeApp, runPendingWork } from '../../../test/drivers/services';
+import { createMonitoredStore } from '../../../test/drivers/store';
 
 const DAY_MS = 86_400_000;
 
@@ -28,9 +29,8 @@ describe('startEntitlementMonitor', () => {
   it('checks on return to the foreground', async () => {
     const { store, services } = await createMonitoredStore({ state: buildProState() });
     services.billing.setMode('expired');
-    services.appState.setStatus('background');
-    services.appState.setStatus('active');
-    await jest.advanceTimersByTimeAsync(0);
+    resumeApp(services);
+    await runPendingWork();
 
     expect(store.getState().entitlementStatus).toBe('expired');
   });
@@ -64,7 +64,7 @@ describe('startEntitlementMonitor', () => {
   it('resumes Pro on reconnect', async () => {
     const { store, services } = await createOfflineStore(8 * DAY_MS);
     services.network.setMode('online');
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingWork();
 
     expect(store.getState().entitlementStatus).toBe('active');
   });

@@ -1,12 +1,7 @@
-import {
-  buildCycle,
-  buildProState,
-  buildState,
-  PRO_ENTITLEMENT,
-  PROFILE,
-} from '../../../test/builders';
-import { createMonitoredStore } from '../../../test/monitoredStore';
-import { relaunchStore } from '../../../test/testStore';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildProState, buildState, PRO_ENTITLEMENT, PROFILE } from '../../../test/builders/state';
+import { resumeApp, runPendingWork } from '../../../test/drivers/services';
+import { createMonitoredStore, relaunchStore } from '../../../test/drivers/store';
 import { startReminderMonitor } from './reminderMonitor';
 
 // The cycle of `buildState` is due on 2027-01-27.
@@ -14,7 +9,7 @@ const PERIOD_STATE = buildState({ profile: { ...PROFILE, remindersPeriod: true }
 const JOURNAL_STATE = buildProState({ profile: { ...PROFILE, remindersJournal: true } });
 
 async function listScheduled({ services }) {
-  await jest.advanceTimersByTimeAsync(0);
+  await runPendingWork();
   return services.notifications.listScheduled();
 }
 
@@ -22,19 +17,10 @@ async function listFireTimes(appStore) {
   return (await listScheduled(appStore)).map(({ fireAt }) => fireAt);
 }
 
-function resumeApp({ services }) {
-  services.appState.setStatus('background');
-  services.appState.setStatus('active');
-}
-
 function resumeAppAt(appStore, now) {
   appStore.services.clock.setNow(new Date(now));
-  resumeApp(appStore);
+  resumeApp(appStore.services);
 }
-
-afterEach(() => {
-  jest.useRealTimers();
-});
 
 describe('period reminder', () => {
   it('is scheduled two days before the predicted start', async () => {
@@ -87,7 +73,7 @@ describe('period reminder', () => {
     );
     for (const day of ['01-27', '01-28', '01-29', '01-30', '01-31', '02-01', '02-02']) {
       resumeAppAt(appStore, `2027-${day}T08:00`);
-      await jest.advanceTimersByTimeAsync(0);
+      await runPendingWork();
     }
 
     expect(scheduleNotification).not.toHaveBeenCalled();
@@ -133,7 +119,7 @@ describe('period reminder', () => {
     setTimeZone('Europe/London');
     const appStore = await createMonitoredStore({ state: PERIOD_STATE });
     setTimeZone('Asia/Tokyo');
-    resumeApp(appStore);
+    resumeApp(appStore.services);
 
     expect(await listFireTimes(appStore)).toEqual([new Date('2027-01-25T00:00Z')]);
   });
@@ -144,8 +130,8 @@ describe('period reminder', () => {
       .spyOn(appStore.services.notifications, 'scheduleNotification')
       .mockRejectedValueOnce(new Error('Not authorized'));
     appStore.actions.saveReminderSettings({ remindersPeriod: true });
-    await jest.advanceTimersByTimeAsync(0);
-    resumeApp(appStore);
+    await runPendingWork();
+    resumeApp(appStore.services);
 
     expect(await listFireTimes(appStore)).toEqual([new Date('2027-01-25T09:00')]);
   });

@@ -1,6 +1,6 @@
-import { buildProState } from '../../../test/builders';
-import { createMonitoredStore } from '../../../test/monitoredStore';
-import { relaunchStore } from '../../../test/testStore';
+import { buildProState } from '../../../test/builders/state';
+import { runPendingWork } from '../../../test/drivers/services';
+import { createMonitoredStore, relaunchStore } from '../../../test/drivers/store';
 import { startRestTimerMonitor } from './restTimerMonitor';
 
 describe('startRestTimerMonitor', () => {
@@ -39,7 +39,7 @@ describe('startRestTimerMonitor', () => {
   it('moves the notification when 15 seconds are added', async () => {
     await startTimerAndWait(10_000);
     appStore.actions.extendRestTimer();
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingWork();
 
     expect(listFireTimes()).toEqual([new Date('2027-01-09T12:01:45')]);
   });
@@ -59,7 +59,7 @@ describe('startRestTimerMonitor', () => {
     await startTimerAndWait(60_000);
     appStore.stopMonitors();
     startRestTimerMonitor(await relaunchStore(appStore));
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingWork();
 
     expect(listFireTimes()).toEqual([new Date('2027-01-09T12:01:30')]);
   });
@@ -83,7 +83,7 @@ describe('startRestTimerMonitor', () => {
 
   it('requests no permission before the first use', async () => {
     appStore.actions.setRestDuration(60);
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingWork();
 
     expect(await services.notifications.getPermission()).toBe('undetermined');
   });

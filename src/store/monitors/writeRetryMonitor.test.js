@@ -1,5 +1,4 @@
-import { createMonitoredStore } from '../../../test/monitoredStore';
-import { launchStore } from '../../../test/testStore';
+import { createMonitoredStore, launchStore } from '../../../test/drivers/store';
 
 describe('startWriteRetryMonitor', () => {
   it('stores a failed write once there is space', async () => {

@@ -1,8 +1,9 @@
-import { getSkipCounts, parseFixture, parseText } from '../../../../test/importFiles';
+import { getSkipCounts, parseFixture, parseText } from '../../../../test/drivers/importParser';
 
 describe('Clue backup', () => {
   it.each(['America/Los_Angeles', 'Pacific/Auckland'])('keeps the written dates in %s', (zone) => {
     setTimeZone(zone);
+
     expect(parseFixture('clue.cluedata').cycles).toEqual([
       { startDate: '2026-02-01', endDate: '2026-02-03' },
       { startDate: '2026-03-01', endDate: '2026-03-01' },

@@ -1,4 +1,5 @@
-import { buildDripCsv, getSkipCounts, parseFixture, parseText } from '../../../../test/importFiles';
+import { buildDripCsv } from '../../../../test/builders/importFiles';
+import { getSkipCounts, parseFixture, parseText } from '../../../../test/drivers/importParser';
 
 describe('drip', () => {
   it('reads bleeding days around notes with doubled quotes and line breaks', () => {

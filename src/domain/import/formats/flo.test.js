@@ -1,4 +1,4 @@
-import { getSkipCounts, parseFixture, parseText } from '../../../../test/importFiles';
+import { getSkipCounts, parseFixture, parseText } from '../../../../test/drivers/importParser';
 
 function parseRanges(...ranges) {
   const cycles = ranges.map(([start, end]) => ({ period_start_date: start, period_end_date: end }));
@@ -20,11 +20,13 @@ describe('Flo', () => {
 
   it('closes a past period without an end at the period length of the profile', () => {
     const { cycles } = parseFixture('flo.json', { profile: { avgPeriodLength: 3 } });
+
     expect(cycles[0].endDate).toBe('2026-10-20');
   });
 
   it('caps a missing end to the day before the next start', () => {
     const { cycles } = parseRanges(['2026-10-01'], ['2026-10-05', '2026-10-06']);
+
     expect(cycles[0].endDate).toBe('2026-10-04');
   });
 
@@ -36,12 +38,14 @@ describe('Flo', () => {
 
   it('leaves a period with a predicted end open', () => {
     const result = parseRanges(['2027-01-07', '2027-01-11']);
+
     expect(result.cycles).toEqual([{ startDate: '2027-01-07', endDate: null }]);
     expect(getSkipCounts(result)).toEqual({ futureEnd: 1 });
   });
 
   it('merges overlapping periods', () => {
     const { cycles } = parseRanges(['2026-10-01', '2026-10-06'], ['2026-10-02', '2026-10-03']);
+
     expect(cycles).toEqual([{ startDate: '2026-10-01', endDate: '2026-10-06' }]);
   });
 

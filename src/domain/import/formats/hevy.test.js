@@ -1,8 +1,9 @@
-import { parseFixture } from '../../../../test/importFiles';
+import { parseFixture } from '../../../../test/drivers/importParser';
 
 describe('Hevy', () => {
   it('reads a workout with its sets in file order', () => {
     setTimeZone('UTC');
+
     expect(parseFixture('hevy-kg.csv').workouts[1]).toEqual({
       sourceKey: '2026-03-15 1420',
       name: 'Upper',
@@ -26,11 +27,13 @@ describe('Hevy', () => {
 
   it('sorts workouts with French month names, oldest first', () => {
     const { workouts } = parseFixture('hevy-lbs-french.csv');
+
     expect(workouts.map(({ date }) => date)).toEqual(['2024-02-12', '2024-06-03', '2024-07-03']);
   });
 
   it('reads weight_lbs as pounds', () => {
     const { workouts } = parseFixture('hevy-lbs-french.csv', { weightUnit: 'kg' });
+
     expect(workouts[0].sets).toMatchObject([{ weight: 25, unit: 'lb' }]);
   });
 });

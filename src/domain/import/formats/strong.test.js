@@ -1,10 +1,10 @@
+import { buildStrongCsv } from '../../../../test/builders/importFiles';
 import {
-  buildStrongCsv,
   getSkipCounts,
   parseFixture,
   parseText,
   readFixture,
-} from '../../../../test/importFiles';
+} from '../../../../test/drivers/importParser';
 
 function formatSets({ workouts }) {
   return workouts[0].sets.map(({ reps, weight, unit }) => `${reps} × ${weight} ${unit}`);
@@ -26,6 +26,7 @@ describe('Strong', () => {
     ['strong-portuguese.csv', 'Pernas', '18:45', 'Com sono\nAgachamento: Devagar'],
   ])('reads the workout of %s', (fileName, name, endTime, note) => {
     setTimeZone('UTC');
+
     expect(parseFixture(fileName).workouts).toMatchObject([
       {
         name,
@@ -57,6 +58,7 @@ describe('Strong', () => {
     ['kg', 'kg'],
   ])('takes the unit from the column %s', (columnName, unit) => {
     const text = readFixture('strong-no-duration.csv').replace('lbs', columnName);
+
     expect(parseText(text).workouts[0].sets[0].unit).toBe(unit);
   });
 
@@ -65,6 +67,7 @@ describe('Strong', () => {
     (duration) => {
       setTimeZone('UTC');
       const { workouts } = parseText(buildStrongCsv({ Duration: duration }));
+
       expect(workouts[0].endedAt).toBe('2026-03-02T18:45:00.000Z');
     },
   );

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildState } from '../../../../test/builders';
-import { openTab, renderApp } from '../../../../test/renderApp';
+import { buildCycle } from '../../../../test/builders/cycles';
+import { buildState } from '../../../../test/builders/state';
+import { renderTab } from '../../../../test/drivers/flows';
 import { Icon } from '../../../components/ui';
 
 function listDayIcons() {
@@ -13,8 +14,7 @@ function listDayIcons() {
 
 describe('CycleCalendar', () => {
   it('shows an icon on the first day of each phase between periods', async () => {
-    await renderApp({ state: buildState({ cycles: [buildCycle('2026-12-30')] }) });
-    await openTab('Cycle');
+    await renderTab('Cycle', { state: buildState({ cycles: [buildCycle('2026-12-30')] }) });
 
     expect(listDayIcons()).toEqual([
       ['Monday, 4 January, Follicular', 'leaf'],

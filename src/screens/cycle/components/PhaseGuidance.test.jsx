@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildProState } from '../../../../test/builders';
-import { openTab, pressButton, renderApp } from '../../../../test/renderApp';
+import { buildCycle } from '../../../../test/builders/cycles';
+import { buildProState } from '../../../../test/builders/state';
+import { openTab, pressButton } from '../../../../test/drivers/controls';
+import { renderTab } from '../../../../test/drivers/flows';
 
 async function openGuidance(overrides) {
-  await renderApp({ state: buildProState(overrides) });
-  await openTab('Cycle');
+  await renderTab('Cycle', { state: buildProState(overrides) });
 }
 
 describe('PhaseGuidance', () => {

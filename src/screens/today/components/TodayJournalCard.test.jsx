@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildLapsedState, buildProState } from '../../../../test/builders';
-import { openTab, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
+import { buildCycle } from '../../../../test/builders/cycles';
+import { buildLapsedState, buildProState } from '../../../../test/builders/state';
+import { renderApp } from '../../../../test/drivers/app';
+import { openTab, pressButton, pressControl } from '../../../../test/drivers/controls';
 import { selectDailyPrompt } from '../../../domain/journal/prompts';
 
 function getTodayPromptText(state) {

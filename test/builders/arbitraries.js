@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
-import { addDays } from '../src/domain/dates';
-import { buildCycle, PROFILE } from './builders';
+import { addDays } from '../../src/domain/dates';
+import { buildCycle } from './cycles';
+import { PROFILE } from './state';
 
 const cycleShapeArbitrary = fc.record({
   periodLength: fc.integer({ min: 1, max: 10 }),

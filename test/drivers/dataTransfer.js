@@ -1,4 +1,4 @@
-import { listRecords } from '../src/domain/monthlyRecords';
+import { listRecords } from '../../src/domain/monthlyRecords';
 
 const OPTIONS = { onProgress: () => {} };
 
@@ -13,20 +13,6 @@ export async function importText({ actions }, text, options) {
   const { file, plan } = await actions.prepareImport(text, { ...OPTIONS, ...options });
   await actions.saveImport(file, { ...OPTIONS, ...options });
   return plan;
-}
-
-/** Returns the text of an export file whose lists are empty, but for those in `fields`. */
-export function buildExportText(fields) {
-  const emptyLists = {
-    cycles: [],
-    exercises: [],
-    routines: [],
-    workouts: [],
-    meals: [],
-    journalEntries: [],
-    photos: [],
-  };
-  return JSON.stringify({ format: 'phasewell', version: 1, ...emptyLists, ...fields });
 }
 
 /** Returns every record of `appStore`, without the photo fields that belong to one phone. */

@@ -4,11 +4,6 @@ export function getFixturePath(fileName) {
   return path.resolve('src/domain/import/fixtures', fileName);
 }
 
-export async function openAccountRow(app, title) {
-  await app.pressButton('Account');
-  await app.getText(title).click();
-}
-
 /** `file` is a path, or a Playwright file payload. */
 export async function chooseFile({ app, page }, file, buttonName = 'Choose a file') {
   const fileChooser = page.waitForEvent('filechooser');

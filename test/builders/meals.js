@@ -1,6 +1,6 @@
-import { addRecords } from '../src/domain/monthlyRecords';
+import { buildCollection } from './collections';
 
-/** Returns a 370 kcal lunch on the date of `DEFAULT_NOW`. Its id follows from its date and time. */
+/** Returns a 370 kcal lunch on 2027-01-09. Its id follows from its date and time. */
 export function buildMeal({ date = '2027-01-09', time = '12:00', ...overrides } = {}) {
   return {
     id: `${date.replaceAll('-', '')}-${time.replace(':', '')}-4000-8000-000000000000`,
@@ -19,7 +19,7 @@ export function buildMeal({ date = '2027-01-09', time = '12:00', ...overrides } 
   };
 }
 
-/** Returns a `meals` collection with one `buildMeal` for each of `overrideList`. */
-export function buildMeals(overrideList) {
-  return addRecords({}, overrideList.map(buildMeal));
+/** Returns a collection with one meal for each of `overridesList`. */
+export function buildMeals(...overridesList) {
+  return buildCollection(...overridesList.map(buildMeal));
 }

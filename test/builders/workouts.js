@@ -1,7 +1,6 @@
-import libraryExercises from '../src/data/exercises.json';
-import { toInstant } from '../src/domain/dates';
-import { findByName } from '../src/domain/lists';
-import { addRecords } from '../src/domain/monthlyRecords';
+import libraryExercises from '../../src/data/exercises.json';
+import { toInstant } from '../../src/domain/dates';
+import { findByName } from '../../src/domain/lists';
 
 export const SQUAT = findByName(libraryExercises, 'Back squat');
 export const BENCH_PRESS = findByName(libraryExercises, 'Bench press');
@@ -46,8 +45,4 @@ export function buildWorkout(date, sets = [buildSet(SQUAT, 50, 10)], overrides =
     sets: sets.map((set, order) => ({ id: `set-${date}-${order}`, order, ...set })),
     ...overrides,
   };
-}
-
-export function buildWorkoutCollection(...workouts) {
-  return addRecords({}, workouts);
 }

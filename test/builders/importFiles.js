@@ -1,26 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { parseImportFile } from '../src/domain/import/parseImportFile';
-
-const FIXTURE_DIRECTORY = path.join(__dirname, '../src/domain/import/fixtures');
-
-export function readFixture(fileName) {
-  return readFileSync(path.join(FIXTURE_DIRECTORY, fileName), 'utf8');
-}
-
-/** Parses `text` on 2027-01-09, unless `options` has another `today`. */
-export function parseText(text, options) {
-  return parseImportFile(text, { today: '2027-01-09', ...options });
-}
-
-export function parseFixture(fileName, options) {
-  return parseText(readFixture(fileName), options);
-}
-
-export function getSkipCounts({ skipped }) {
-  return Object.fromEntries(skipped.map(({ kind, count }) => [kind, count]));
-}
-
 function buildCsv(defaultRow, rows) {
   const records = rows.map((row) => Object.values({ ...defaultRow, ...row }));
   return [Object.keys(defaultRow), ...records].map((cells) => `${cells.join(';')}\n`).join('');
@@ -46,4 +23,18 @@ export function buildStrongCsv(...rows) {
 /** Each of `rows` overrides cells of a bleeding day, by column name. */
 export function buildDripCsv(...rows) {
   return buildCsv({ date: '2026-10-13', 'bleeding.value': '2', 'bleeding.exclude': 'false' }, rows);
+}
+
+/** Returns the text of an export file whose lists are empty, but for those in `fields`. */
+export function buildExportText(fields) {
+  const emptyLists = {
+    cycles: [],
+    exercises: [],
+    routines: [],
+    workouts: [],
+    meals: [],
+    journalEntries: [],
+    photos: [],
+  };
+  return JSON.stringify({ format: 'phasewell', version: 1, ...emptyLists, ...fields });
 }

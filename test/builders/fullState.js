@@ -1,8 +1,10 @@
-import { buildCycle, buildProState, PROFILE } from './builders';
-import { buildCollection, buildEntry } from './journalBuilders';
-import { buildMeals } from './mealBuilders';
-import { buildPhotos } from './photoFixtures';
-import { buildSet, buildWorkout, CUSTOM_EXERCISE, ROUTINE, SQUAT } from './workoutBuilders';
+import { buildCollection } from './collections';
+import { buildCycle } from './cycles';
+import { buildEntry } from './journal';
+import { buildMeals } from './meals';
+import { buildPhotos } from './photos';
+import { buildProState, PROFILE } from './state';
+import { buildSet, buildWorkout, CUSTOM_EXERCISE, ROUTINE, SQUAT } from './workouts';
 
 const ACTIVE_WORKOUT = {
   id: 'workout-active',
@@ -41,7 +43,7 @@ export function buildFullState(overrides) {
     customExercises: [CUSTOM_EXERCISE],
     routines: [ROUTINE],
     workouts: buildCollection(buildWorkout('2027-01-05', sets)),
-    meals: buildMeals([{}]),
+    meals: buildMeals({}),
     journalEntries: buildCollection(
       buildEntry('2027-01-08', { moodTags: ['Calm'], text: 'A quiet day' }),
     ),

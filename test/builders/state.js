@@ -1,9 +1,6 @@
-import { addDays } from '../src/domain/dates';
-import { PRODUCT_IDS } from '../src/domain/entitlement';
-import { DEFAULT_PROFILE } from '../src/domain/profile';
-
-/** The local time at which tests run by default: a Saturday, day 11 of `buildState`'s cycle. */
-export const DEFAULT_NOW = '2027-01-09T12:00';
+import { PRODUCT_IDS } from '../../src/domain/entitlement';
+import { DEFAULT_PROFILE } from '../../src/domain/profile';
+import { buildCycle } from './cycles';
 
 export const PROFILE = {
   ...DEFAULT_PROFILE,
@@ -27,21 +24,6 @@ export const EXPIRED_ENTITLEMENT = {
   expiresAt: '2027-01-04T12:00:00.000Z',
   willRenew: false,
 };
-
-/** The period lasts five days unless `endDate` is given; null leaves it open. */
-export function buildCycle(startDate, endDate = addDays(startDate, 4)) {
-  const id = `${startDate.replaceAll('-', '')}-0000-4000-8000-000000000000`;
-  return { id, startDate, endDate, note: null };
-}
-
-/** Returns one completed cycle for each of `cycleLengths`, followed by the current cycle. */
-export function buildCycles(firstStartDate, cycleLengths) {
-  const cycles = [buildCycle(firstStartDate)];
-  cycleLengths.forEach((length) =>
-    cycles.push(buildCycle(addDays(cycles.at(-1).startDate, length))),
-  );
-  return cycles;
-}
 
 /** Returns the stored fields of an onboarded free user. */
 export function buildState(overrides) {

@@ -19,7 +19,5 @@ export async function submitRecoveryCode(app, code) {
 }
 
 export async function takePhoto(app) {
-  for (const name of ['Add photo', /^Camera/, 'Take photo', 'Use', 'Save']) {
-    await app.pressButton(name);
-  }
+  await app.pressButtons('Add photo', /^Camera/, 'Take photo', 'Use', 'Save');
 }

@@ -1,7 +1,8 @@
-import { createPhaseLookup } from '../src/domain/cycle/phase';
-import { addDays } from '../src/domain/dates';
-import { addRecords } from '../src/domain/monthlyRecords';
-import { buildCycles, PROFILE } from './builders';
+import { createPhaseLookup } from '../../src/domain/cycle/phase';
+import { addDays } from '../../src/domain/dates';
+import { buildCollection } from './collections';
+import { buildCycles } from './cycles';
+import { PROFILE } from './state';
 
 export function buildEntry(date, overrides) {
   return {
@@ -16,10 +17,6 @@ export function buildEntry(date, overrides) {
     updatedAt: '2027-01-01T12:00:00.000Z',
     ...overrides,
   };
-}
-
-export function buildCollection(...records) {
-  return addRecords({}, records);
 }
 
 /**
