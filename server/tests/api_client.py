@@ -13,6 +13,12 @@ TOKEN = "a1" * 32
 OTHER_TOKEN = "b2" * 32
 PHOTO_ID = "11111111-1111-4111-8111-111111111111"
 OTHER_PHOTO_ID = "22222222-2222-4222-8222-222222222222"
+# A valid form with the boundary "b", up to the content of its file.
+MULTIPART_PREFIX = (
+    b'--b\r\nContent-Disposition: form-data; name="takenAt"\r\n\r\n2026-06-01\r\n'
+    b'--b\r\nContent-Disposition: form-data; name="album"\r\n\r\nSide\r\n'
+    b'--b\r\nContent-Disposition: form-data; name="file"; filename="photo"\r\n\r\n'
+)
 OPENAPI_DOCUMENT = json.loads(DOCUMENT_PATH.read_text(encoding="utf-8"))
 
 

@@ -5,7 +5,7 @@ import socket
 import pytest
 
 from bench.gunicorn_process import run_gunicorn
-from tests.api_client import PHOTO_ID, TOKEN
+from tests.api_client import MULTIPART_PREFIX, PHOTO_ID, TOKEN
 
 
 @pytest.fixture
@@ -45,9 +45,7 @@ def test_aborted_upload_changes_nothing(port, client, read_photo_files):
         f"Authorization: Bearer {TOKEN}\r\n"
         "Content-Type: multipart/form-data; boundary=b\r\n"
         "Content-Length: 5000\r\n\r\n"
-        '--b\r\nContent-Disposition: form-data; name="takenAt"\r\n\r\n2026-06-01\r\n'
-        '--b\r\nContent-Disposition: form-data; name="album"\r\n\r\nSide\r\n'
-        '--b\r\nContent-Disposition: form-data; name="file"; filename="photo"\r\n\r\npartial',
+        f"{MULTIPART_PREFIX.decode()}partial",
     )
 
     assert status == 400

@@ -1,25 +1,24 @@
 import pytest
 
+from tests.api_client import MULTIPART_PREFIX
+
 PARSER_CHUNK_BYTES = 65_536
-BODY_PREFIX = (
-    b'--b\r\nContent-Disposition: form-data; name="takenAt"\r\n\r\n2026-06-01\r\n'
-    b'--b\r\nContent-Disposition: form-data; name="album"\r\n\r\nSide\r\n'
-    b'--b\r\nContent-Disposition: form-data; name="file"; filename="photo"\r\n\r\n'
-)
-BODY_SUFFIX = b"\r\n--b--\r\n"
+MULTIPART_SUFFIX = b"\r\n--b--\r\n"
 
 
 def test_file_is_unchanged_when_closing_boundary_spans_64_kibibytes(client):
-    for overflow_bytes in range(len(BODY_SUFFIX) + 1):
-        content = bytes(PARSER_CHUNK_BYTES + overflow_bytes - len(BODY_PREFIX + BODY_SUFFIX))
+    for overflow_bytes in range(len(MULTIPART_SUFFIX) + 1):
+        content = bytes(
+            PARSER_CHUNK_BYTES + overflow_bytes - len(MULTIPART_PREFIX + MULTIPART_SUFFIX)
+        )
 
-        client.upload_multipart_body(BODY_PREFIX + content + BODY_SUFFIX, boundary="b")
+        client.upload_multipart_body(MULTIPART_PREFIX + content + MULTIPART_SUFFIX, boundary="b")
 
         assert client.download_photo().data == content
 
 
 def test_every_truncation_of_a_form_returns_400(client):
-    body = BODY_PREFIX + b"ciphertext\r\n--b--"
+    body = MULTIPART_PREFIX + b"ciphertext\r\n--b--"
 
     statuses = {
         client.upload_multipart_body(body[:length], boundary="b").status_code

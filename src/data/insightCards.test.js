@@ -1,6 +1,6 @@
 import insightCards from './insightCards.json';
 
-describe('bundled insight cards', () => {
+describe('the bundled insight cards', () => {
   describe.each(['menstrual', 'follicular', 'ovulatory', 'luteal'])('of the %s phase', (phase) => {
     it.each(['wellness', 'movement', 'reflection'])('include at least four on %s', (category) => {
       const cards = insightCards.filter(

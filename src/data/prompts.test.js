@@ -1,6 +1,6 @@
 import prompts from './prompts.json';
 
-describe('bundled prompts', () => {
+describe('the bundled prompts', () => {
   it('number at least 80', () => {
     expect(prompts.length).toBeGreaterThanOrEqual(80);
   });
@@ -13,5 +13,9 @@ describe('bundled prompts', () => {
     expect(new Set(prompts.map(({ phase }) => phase))).toEqual(
       new Set(['menstrual', 'follicular', 'ovulatory', 'luteal', null]),
     );
+  });
+
+  it('never call a day fertile or safe', () => {
+    expect(JSON.stringify(prompts)).not.toMatch(/fertile|\bsafe\b/i);
   });
 });

@@ -7,7 +7,7 @@ describe('hasLockTimeoutElapsed', () => {
     ['a minute with the monotonic clock paused', { wallMs: 60_000, monotonicMs: 2000 }, true],
     ['a wall clock set to before the start', { wallMs: -1, monotonicMs: 2000 }, true],
     ['a wall clock set back into the timeout', { wallMs: 30_000, monotonicMs: 60_000 }, true],
-  ])('handles %s', (_description, end, expected) => {
+  ])('after %s (%j), returns %s', (_description, end, expected) => {
     expect(hasLockTimeoutElapsed({ wallMs: 0, monotonicMs: 0 }, end)).toBe(expected);
   });
 });

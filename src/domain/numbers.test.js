@@ -19,11 +19,15 @@ describe('parseDecimal', () => {
     },
   );
 
-  it('parses every two-decimal number with either mark', () => {
-    const property = fc.property(fc.nat(100_000), fc.constantFrom('.', ','), (hundredths, mark) => {
-      const text = (hundredths / 100).toFixed(2).replace('.', mark);
-      expect(parseDecimal(text)).toBe(hundredths / 100);
-    });
+  it('parses every two-decimal number with either separator', () => {
+    const property = fc.property(
+      fc.nat(100_000),
+      fc.constantFrom('.', ','),
+      (hundredths, separator) => {
+        const text = (hundredths / 100).toFixed(2).replace('.', separator);
+        expect(parseDecimal(text)).toBe(hundredths / 100);
+      },
+    );
     fc.assert(property, { seed: 1 });
   });
 });

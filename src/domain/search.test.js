@@ -1,6 +1,6 @@
 import { createNameSearch } from './search';
 
-const search = createNameSearch([
+const SEARCH_ITEMS = createNameSearch([
   { name: 'Eggplant' },
   { name: 'Fried egg' },
   { name: 'Egg' },
@@ -16,7 +16,7 @@ const search = createNameSearch([
 ]);
 
 function searchNames(query) {
-  return search(query).map(({ name }) => name);
+  return SEARCH_ITEMS(query).map(({ name }) => name);
 }
 
 describe('createNameSearch', () => {
@@ -47,7 +47,7 @@ describe('createNameSearch', () => {
   });
 
   it('ranks by the number of matching words in a partial search', () => {
-    expect(search('warm banana bread', { isPartial: true }).map(({ name }) => name)).toEqual([
+    expect(SEARCH_ITEMS('warm banana bread', { isPartial: true }).map(({ name }) => name)).toEqual([
       'Banana bread',
       'Banana',
       'Zaatar bread',

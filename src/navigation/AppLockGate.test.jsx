@@ -28,7 +28,7 @@ async function launchWithFailedPrompt({
 }
 
 /** Leaves the Profile form with a change and its dialog open, then returns after a minute. */
-async function lockAboveDialog() {
+async function lockAppWithOpenDialog() {
   const services = await renderProfile({ state: LOCKED_STATE });
   await fillField('Protein', '123');
   await pressButton('Back');
@@ -84,13 +84,13 @@ describe('AppLockGate', () => {
   });
 
   it('covers an open dialog', async () => {
-    await lockAboveDialog();
+    await lockAppWithOpenDialog();
 
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
   it('keeps a back press from the dialog beneath', async () => {
-    const services = await lockAboveDialog();
+    const services = await lockAppWithOpenDialog();
     await pressSystemBack(services);
     await pressButton('Unlock');
 
@@ -98,7 +98,7 @@ describe('AppLockGate', () => {
   });
 
   it('keeps typed text', async () => {
-    await lockAboveDialog();
+    await lockAppWithOpenDialog();
     await pressButton('Unlock');
     await pressButton('Keep editing');
 

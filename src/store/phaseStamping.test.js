@@ -26,6 +26,14 @@ const LATE_OPTIONS = {
   }),
 };
 
+// Day 19 is luteal in a cycle of 28 days, and ovulatory in one of 35.
+const DAY_19_OPTIONS = {
+  state: buildLapsedState({
+    cycles: [buildCycle('2026-10-01')],
+    journalEntries: buildEntries(['2026-10-19']),
+  }),
+};
+
 describe('stampRecord', () => {
   it.each([
     ['2026-12-29', null],
@@ -41,6 +49,21 @@ describe('restamping', () => {
     actions.startPeriod('2027-01-31');
 
     expect(listEntryPhases(store)).toEqual(['menstrual', 'menstrual', 'menstrual']);
+  });
+
+  it('applies its own length to the cycle that a start completes', async () => {
+    const { store, actions } = await createTestStore(DAY_19_OPTIONS);
+    actions.startPeriod('2026-11-05');
+
+    expect(listEntryPhases(store)).toEqual(['ovulatory']);
+  });
+
+  it('leaves a completed cycle unchanged when a shorter one follows', async () => {
+    const { store, actions } = await createTestStore(DAY_19_OPTIONS);
+    actions.startPeriod('2026-11-05');
+    actions.startPeriod('2026-11-26');
+
+    expect(listEntryPhases(store)).toEqual(['ovulatory']);
   });
 
   it('follows a change of the default cycle length', async () => {

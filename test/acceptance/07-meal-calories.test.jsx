@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, openTab, pressButton } from '../drivers/controls';
 import { renderEatTab } from '../drivers/flows';
 
-describe('A meal of 30 g protein, 40 g carbs and 10 g fat', () => {
+describe('a meal of 30 g protein, 40 g carbs and 10 g fat', () => {
   beforeEach(async () => {
     await renderEatTab();
     await pressButton('Add meal');

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProState } from '../builders/state';
-import { advanceTime, renderApp } from '../drivers/app';
+import { renderApp, setAppStatus } from '../drivers/app';
 import { pressButton } from '../drivers/controls';
 
 async function chooseDeniedCamera() {
@@ -12,23 +12,27 @@ async function chooseDeniedCamera() {
   return services;
 }
 
-describe('with the camera permission denied', () => {
-  it('explains why the camera is needed and opens Settings', async () => {
-    const { systemSettings } = await chooseDeniedCamera();
-    await pressButton('Open Settings');
+describe('Gallery with the camera permission denied', () => {
+  it('explains why the camera is needed', async () => {
+    await chooseDeniedCamera();
 
     expect(
       screen.getByText(/needs the camera only to take your progress photos/),
     ).toBeOnTheScreen();
+  });
+
+  it('opens Settings from its button', async () => {
+    const { systemSettings } = await chooseDeniedCamera();
+    await pressButton('Open Settings');
+
     expect(systemSettings.getOpenCount()).toBe(1);
   });
 
   it('recovers when the user returns with the permission granted', async () => {
-    const { appState, camera } = await chooseDeniedCamera();
-    act(() => appState.setStatus('background'));
-    camera.setMode('granted');
-    act(() => appState.setStatus('active'));
-    await advanceTime();
+    const services = await chooseDeniedCamera();
+    await setAppStatus(services, 'background');
+    services.camera.setMode('granted');
+    await setAppStatus(services, 'active');
     await pressButton(/^Camera/);
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();

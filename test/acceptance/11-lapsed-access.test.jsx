@@ -4,7 +4,7 @@ import { buildLapsedState } from '../builders/state';
 import { pressButton } from '../drivers/controls';
 import { renderTab } from '../drivers/flows';
 
-describe('Meals for a lapsed subscriber', () => {
+describe('Eat for a lapsed subscriber', () => {
   beforeEach(async () => {
     await renderTab('Eat', {
       state: buildLapsedState({ meals: buildMeals({ name: 'Chicken wrap' }) }),

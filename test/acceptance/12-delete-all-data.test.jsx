@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildFullState } from '../builders/fullState';
 import { PROFILE } from '../builders/state';
 import { advanceTime, renderApp } from '../drivers/app';
-import { pressButton, pressButtons, pressControl } from '../drivers/controls';
-import { renderTab } from '../drivers/flows';
+import { pressButton, pressButtons } from '../drivers/controls';
+import { acceptDisclaimer, answerCycleQuestions, renderTab } from '../drivers/flows';
 import { readStoredValues } from '../drivers/services';
 
 async function openDialog() {
@@ -17,27 +17,26 @@ async function deleteAllData() {
   await pressButton('Delete now');
 }
 
-describe('acceptance check 12: Delete all data', () => {
-  it('returns to onboarding and leaves the gallery empty', async () => {
+describe('Delete all data', () => {
+  it('returns to onboarding with a confirmation', async () => {
     await renderApp({ state: buildFullState() });
     await deleteAllData();
-    expect(await screen.findByText('All your data has been deleted.')).toBeOnTheScreen();
 
-    await pressControl('checkbox', 'I understand and accept');
-    await pressButtons(
-      'Get started',
-      'Monday, 4 January',
-      'Continue',
-      'Continue',
-      'Finish',
-      'Close',
-      'Gallery',
-    );
+    expect(await screen.findByText('All your data has been deleted.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  });
+
+  it('leaves the gallery empty', async () => {
+    await renderApp({ state: buildFullState() });
+    await deleteAllData();
+    await acceptDisclaimer();
+    await answerCycleQuestions('Monday, 4 January');
+    await pressButtons('Close', 'Gallery');
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
   });
 
-  it('lists what goes, and says that the subscription continues', async () => {
+  it('states what is and is not deleted', async () => {
     await renderApp({ state: buildFullState() });
     await openDialog();
 

@@ -27,7 +27,7 @@ async function startRealBackend() {
 describe.each([
   ['in-memory fake', startFakeBackend],
   ['client and real server', startRealBackend],
-])('backup API contract: %s', (name, startBackend) => {
+])('backup API contract: %s', (_description, startBackend) => {
   let api;
   let stopBackend;
   let token;
@@ -106,7 +106,7 @@ describe.each([
       expect(await api.downloadPhoto(token, PHOTO_ID)).toEqual(Uint8Array.of(0, 13, 10, 255));
     });
 
-    it("rejects another device's photo with 404", async () => {
+    it('rejects another device’s photo with 404', async () => {
       await api.uploadPhoto(otherToken, PHOTO);
 
       const result = api.downloadPhoto(token, PHOTO_ID);
@@ -123,7 +123,7 @@ describe.each([
       expect(await listPhotoIds(token)).toEqual([OTHER_PHOTO_ID, PHOTO_ID]);
     });
 
-    it("excludes another device's photos", async () => {
+    it('excludes another device’s photos', async () => {
       await api.uploadPhoto(otherToken, PHOTO);
 
       expect(await api.listPhotos(token)).toEqual([]);
@@ -146,7 +146,7 @@ describe.each([
   });
 
   describe('deleteAllPhotos', () => {
-    it("deletes only that device's photos", async () => {
+    it('deletes only that device’s photos', async () => {
       await api.uploadPhoto(token, PHOTO);
       await api.uploadPhoto(otherToken, PHOTO);
 

@@ -3,12 +3,12 @@ import { PROFILE } from '../../../test/builders/state';
 import { countDaysBetween } from '../dates';
 import { predictNextPeriod } from './prediction';
 
-function predictAfter(cycleLengths, profile = PROFILE) {
+function predictFromLengths(cycleLengths, profile = PROFILE) {
   const cycles = buildCycles('2026-01-01', cycleLengths);
   return predictNextPeriod({ cycles, profile, today: cycles.at(-1).startDate });
 }
 
-function predictOn(today) {
+function predictOnDate(today) {
   return predictNextPeriod({ cycles: [buildCycle('2026-06-01')], profile: PROFILE, today });
 }
 
@@ -18,23 +18,27 @@ describe('predictNextPeriod', () => {
   });
 
   it('uses the profile default without a completed cycle', () => {
-    expect(predictAfter([], { ...PROFILE, avgCycleLength: 30 }).startDate).toBe('2026-01-31');
+    expect(predictFromLengths([], { ...PROFILE, avgCycleLength: 30 }).startDate).toBe('2026-01-31');
   });
 
   it('excludes a length greater than 45 days', () => {
-    expect(predictAfter([28, 56, 28]).startDate).toBe('2026-05-21');
+    expect(predictFromLengths([28, 56, 28]).startDate).toBe('2026-05-21');
   });
 
   it('includes lengths of exactly 21 and 45 days', () => {
-    expect(predictAfter([20, 21, 45, 46]).recentLengths).toEqual([45, 21]);
+    expect(predictFromLengths([20, 21, 45, 46]).recentLengths).toEqual([45, 21]);
   });
 
   it('rounds the mean half up', () => {
-    expect(predictAfter([28, 29]).cycleLength).toBe(29);
+    expect(predictFromLengths([28, 29]).cycleLength).toBe(29);
+  });
+
+  it('averages lengths of 29, 35 and 32 days to 32', () => {
+    expect(predictFromLengths([29, 35, 32]).cycleLength).toBe(32);
   });
 
   it('filters the lengths before taking the last six', () => {
-    expect(predictAfter([45, 34, 28, 28, 60, 28, 28, 28]).cycleLength).toBe(29);
+    expect(predictFromLengths([45, 34, 28, 28, 60, 28, 28, 28]).cycleLength).toBe(29);
   });
 
   it.each([
@@ -46,22 +50,22 @@ describe('predictNextPeriod', () => {
     [[29, 35, 32], 5],
     [[22, 45, 44], 7],
   ])('gives lengths %j a window of ± %i days', (cycleLengths, expectedRadius) => {
-    const { earliestDate, startDate, latestDate } = predictAfter(cycleLengths);
+    const { earliestDate, startDate, latestDate } = predictFromLengths(cycleLengths);
 
     expect(countDaysBetween(earliestDate, startDate)).toBe(expectedRadius);
     expect(countDaysBetween(startDate, latestDate)).toBe(expectedRadius);
   });
 
   it('is not late on the last day of the cycle', () => {
-    expect(predictOn('2026-06-28')).toMatchObject({ isLate: false, startDate: '2026-06-29' });
+    expect(predictOnDate('2026-06-28')).toMatchObject({ isLate: false, startDate: '2026-06-29' });
   });
 
   it('moves to tomorrow once late', () => {
-    expect(predictOn('2026-06-29')).toMatchObject({ isLate: true, startDate: '2026-06-30' });
+    expect(predictOnDate('2026-06-29')).toMatchObject({ isLate: true, startDate: '2026-06-30' });
   });
 
   it('keeps the window centered on the due date while late', () => {
-    expect(predictOn('2026-07-20')).toMatchObject({
+    expect(predictOnDate('2026-07-20')).toMatchObject({
       earliestDate: '2026-06-24',
       latestDate: '2026-07-04',
     });

@@ -24,6 +24,10 @@ describe('the bundled meal ideas', () => {
   it('have a description and a method', () => {
     expect(MEAL_IDEAS.filter((idea) => !idea.description || idea.method.length === 0)).toEqual([]);
   });
+
+  it('never call a day fertile or safe', () => {
+    expect(JSON.stringify(MEAL_IDEAS)).not.toMatch(/fertile|\bsafe\b/i);
+  });
 });
 
 describe.each(PHASES)('the %s ideas', (phase) => {

@@ -47,12 +47,15 @@ describe('listNewRecords', () => {
     ['less assistance', ASSISTED_DIP, [30, 8], [25, 8], ['assistance']],
     ['no assistance', ASSISTED_DIP, [5, 8], [0, 2], ['assistance']],
     ['more assistance', ASSISTED_DIP, [30, 8], [35, 8], []],
-  ])('evaluates %s', (_description, exercise, earlierValues, values, expectedMetrics) => {
-    const earlierWorkout = buildWorkout('2026-12-01', [buildSet(exercise, ...earlierValues)]);
-    const workout = buildWorkout('2027-01-05', [buildSet(exercise, ...values)]);
+  ])(
+    'reports the improved metrics of %s',
+    (_description, exercise, earlierValues, values, expectedMetrics) => {
+      const earlierWorkout = buildWorkout('2026-12-01', [buildSet(exercise, ...earlierValues)]);
+      const workout = buildWorkout('2027-01-05', [buildSet(exercise, ...values)]);
 
-    expect(listRecordMetrics(workout, earlierWorkout)).toEqual(expectedMetrics);
-  });
+      expect(listRecordMetrics(workout, earlierWorkout)).toEqual(expectedMetrics);
+    },
+  );
 
   it('reports none the first time an exercise is logged', () => {
     expect(listRecordMetrics(buildWorkout('2027-01-05'))).toEqual([]);

@@ -39,7 +39,7 @@ describe('AccountScreen', () => {
   });
 });
 
-describe('App lock switch', () => {
+describe('the App lock switch', () => {
   it.each([
     { isAppLockEnabled: false, result: 'succeeded', expected: true },
     { isAppLockEnabled: false, result: 'failed', expected: false },

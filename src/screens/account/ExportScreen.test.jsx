@@ -16,7 +16,7 @@ async function shareExport() {
   return services;
 }
 
-describe('Export data', () => {
+describe('ExportScreen', () => {
   it('says that image files are not included', async () => {
     await openExport();
 

@@ -51,6 +51,7 @@ describe('CycleEditorScreen', () => {
     await pressButton('Delete period');
     await pressSystemBack(services);
 
+    expect(screen.queryByText('Delete this period?')).toBeNull();
     expect(screen.getByRole('heading', { name: 'Edit period' })).toBeOnTheScreen();
   });
 

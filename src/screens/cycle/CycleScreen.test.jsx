@@ -68,6 +68,12 @@ describe('CycleScreen', () => {
     expect(screen.getByText('From your last 2 cycles, 28 days on average.')).toBeOnTheScreen();
   });
 
+  it('bases the prediction on the typical length before a cycle is complete', async () => {
+    await openCycleTab([buildCycle('2026-12-30')]);
+
+    expect(screen.getByText('From your typical cycle length of 28 days.')).toBeOnTheScreen();
+  });
+
   it('shows the second prediction in the next month', async () => {
     await openCycleTab([buildCycle('2026-12-30')]);
     await pressButton('Next month');

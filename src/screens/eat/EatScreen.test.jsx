@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildCycle } from '../../../test/builders/cycles';
 import { advanceTime } from '../../../test/drivers/app';
-import { fillField, openTab, pickDate, pressButton } from '../../../test/drivers/controls';
+import {
+  fillField,
+  openTab,
+  pickDate,
+  pressButton,
+  pressButtons,
+} from '../../../test/drivers/controls';
 import { renderEatTab, renderTab } from '../../../test/drivers/flows';
 import { readStoredRecords } from '../../../test/drivers/services';
 
-describe('Eat day view', () => {
+describe('the day view', () => {
   it('shows the day pressed in the week strip', async () => {
     await renderEatTab({ meals: [{ date: '2027-01-06', name: 'Lentil soup' }] });
     await pressButton('Wednesday, 6 January, 1 meal');
@@ -27,6 +33,11 @@ describe('Eat day view', () => {
     await pressButton('Next week');
 
     expect(screen.getByLabelText('Saturday, 9 January, 0 meals')).toBeSelected();
+  });
+
+  it('disables a future day', async () => {
+    await renderEatTab();
+
     expect(screen.getByLabelText('Sunday, 10 January, 0 meals')).toBeDisabled();
   });
 
@@ -40,15 +51,29 @@ describe('Eat day view', () => {
     expect(await readStoredRecords(services, 'meals:2027-01')).toMatchObject([
       { date: '2027-01-02', phase: 'menstrual' },
     ]);
+  });
+
+  it('lists a new meal on the selected day', async () => {
+    await renderEatTab();
+    await pressButtons('Previous week', 'Add meal');
+    await fillField('Name', 'Black coffee');
+    await pressButton('Save');
+
     expect(screen.getByText('Black coffee')).toBeOnTheScreen();
   });
 
   it('moves to the new day at midnight', async () => {
-    await renderEatTab({ meals: [{ date: '2027-01-09' }], now: '2027-01-09T23:59:50' });
+    await renderEatTab({ now: '2027-01-09T23:59:50' });
     await advanceTime(20_000);
 
     expect(screen.getByLabelText('Sunday, 10 January, 0 meals')).toBeSelected();
+  });
+
+  it('resets the totals on Today at midnight', async () => {
+    await renderEatTab({ meals: [{ date: '2027-01-09' }], now: '2027-01-09T23:59:50' });
     await openTab('Today');
+    await advanceTime(20_000);
+
     expect(screen.getByText('0 kcal')).toBeOnTheScreen();
   });
 
@@ -85,7 +110,7 @@ describe('Eat day view', () => {
   });
 });
 
-describe('Inspiration', () => {
+describe('the meal ideas', () => {
   it('logs an idea on the selected day', async () => {
     const services = await renderEatTab();
     await pressButton(/^Friday, 8 January/);
@@ -97,10 +122,17 @@ describe('Inspiration', () => {
     ]);
   });
 
+  it('lists the ingredients of a recipe', async () => {
+    await renderEatTab({ cycles: [buildCycle('2027-01-08', null)] });
+    await pressButton(/^Apricot and almond porridge/);
+
+    expect(screen.getByText('50 g porridge oats')).toBeOnTheScreen();
+  });
+
   it('pre-fills the form from a recipe', async () => {
     await renderEatTab({ cycles: [buildCycle('2027-01-08', null)] });
     await pressButton(/^Apricot and almond porridge/);
-    expect(screen.getByText('50 g porridge oats')).toBeOnTheScreen();
+
     await pressButton('Log this');
 
     expect(screen.getByLabelText('Protein')).toHaveDisplayValue('23');

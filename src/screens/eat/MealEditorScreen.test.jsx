@@ -7,6 +7,7 @@ import {
   pickDate,
   pickTime,
   pressButton,
+  pressButtons,
   pressControl,
 } from '../../../test/drivers/controls';
 import { renderEatTab } from '../../../test/drivers/flows';
@@ -25,7 +26,7 @@ async function addFood(name) {
   await pressButton(`Add ${name}`);
 }
 
-describe('Meal form', () => {
+describe('the meal form', () => {
   it.each(['501', '-5'])(
     'keeps %s g in its field with a message, and saves nothing',
     async (text) => {
@@ -103,11 +104,17 @@ describe('Meal form', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('removes a deleted meal from the day', async () => {
+    await renderEatTab({ meals: [{ name: 'Lentil soup' }] });
+    await pressButtons(/^Lentil soup/, 'Delete meal');
+
+    expect(screen.queryByText('Lentil soup')).toBeNull();
+  });
+
   it('restores a deleted meal with Undo', async () => {
     await renderEatTab({ meals: [{ name: 'Lentil soup' }] });
     await pressButton(/^Lentil soup/);
     await pressButton('Delete meal');
-    expect(screen.queryByText('Lentil soup')).toBeNull();
     await pressButton('Undo');
 
     expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
@@ -149,7 +156,7 @@ describe('Log again', () => {
   });
 });
 
-describe('Food search', () => {
+describe('the food search', () => {
   it('fills the name and grams from the added foods', async () => {
     const services = await openNewMeal();
     await addFood('Almonds');

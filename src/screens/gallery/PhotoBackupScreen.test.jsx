@@ -5,7 +5,7 @@ import {
   buildPhotoId,
   buildPhotos,
 } from '../../../test/builders/photos';
-import { buildLapsedState, buildProState, buildState } from '../../../test/builders/state';
+import { buildLapsedState, buildProState, buildState, PROFILE } from '../../../test/builders/state';
 import { launchApp, renderApp } from '../../../test/drivers/app';
 import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
 import { renderAccount } from '../../../test/drivers/flows';
@@ -32,6 +32,12 @@ async function submitCode(code) {
 }
 
 describe('the Photo backup switch', () => {
+  it('is off by default', async () => {
+    await renderAccount({ state: buildProState() });
+
+    expect(screen.getByRole('switch', { name: /^Photo backup/ })).not.toBeChecked();
+  });
+
   it('says what leaves the phone before it is turned on', async () => {
     await pressAccountSwitch(buildProState());
 
@@ -44,6 +50,12 @@ describe('the Photo backup switch', () => {
     await pressButton('Show code');
 
     expect(screen.getByText(/^([0-9A-F]{4}\s*){8}$/)).toBeOnTheScreen();
+  });
+
+  it('asks whether to delete the copies when it is turned off', async () => {
+    await pressAccountSwitch(buildProState({ profile: { ...PROFILE, photoBackup: true } }));
+
+    expect(screen.getByText(/delete the copies on our server/)).toBeOnTheScreen();
   });
 
   it('opens the Paywall for a free user', async () => {
@@ -90,10 +102,15 @@ describe('Backup details', () => {
 });
 
 describe('Restore photos', () => {
-  it('restores for a free user and offers to delete the source', async () => {
+  it('restores for a free user', async () => {
     await submitCode('0123 4567 89AB CDEF 0123-4567-89ab-cdef');
 
     expect(screen.getByText('2 of 2 photos')).toBeOnTheScreen();
+  });
+
+  it('offers to delete the source afterwards', async () => {
+    await submitCode('0123 4567 89AB CDEF 0123-4567-89ab-cdef');
+
     expect(screen.getByRole('button', { name: 'Delete old backup' })).toBeOnTheScreen();
   });
 

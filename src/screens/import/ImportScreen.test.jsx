@@ -26,14 +26,14 @@ async function openImport(state, text) {
   return services;
 }
 
-async function pressAndWait(name) {
+async function pressButtonAndWait(name) {
   await pressButton(name);
   await advanceTime(100);
 }
 
 async function previewFile(state, text) {
   const services = await openImport(state, text);
-  await pressAndWait('Choose a file');
+  await pressButtonAndWait('Choose a file');
   return services;
 }
 
@@ -51,10 +51,8 @@ describe('Import from Account', () => {
     expect(screen.getByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
   });
 
-  it('previews the source, counts, dates and skips, and writes nothing', async () => {
-    const services = await openImport(buildState(), DRIP_CSV);
-    const expectedValues = await readStoredValues(services);
-    await pressAndWait('Choose a file');
+  it('previews the source, counts, dates and skips', async () => {
+    await previewFile(buildState(), DRIP_CSV);
 
     for (const text of [
       'From drip',
@@ -64,6 +62,13 @@ describe('Import from Account', () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('writes nothing during the preview', async () => {
+    const services = await openImport(buildState(), DRIP_CSV);
+    const expectedValues = await readStoredValues(services);
+    await pressButtonAndWait('Choose a file');
+
     expect(await readStoredValues(services)).toEqual(expectedValues);
   });
 
@@ -74,34 +79,44 @@ describe('Import from Account', () => {
   });
 
   it('requires the unit that the file does not state', async () => {
-    const services = await previewFile(buildProState(), readFixture('strong-unstated-unit.csv'));
-    await pressAndWait('Import');
+    await previewFile(buildProState(), readFixture('strong-unstated-unit.csv'));
+    await pressButtonAndWait('Import');
+
     expect(screen.getByRole('alert')).toHaveTextContent('Choose kg or lb first.');
+  });
+
+  it('stores the sets in the chosen unit', async () => {
+    const services = await previewFile(buildProState(), readFixture('strong-unstated-unit.csv'));
     await pressControl('radio', 'lb');
-    await pressAndWait('Import');
+    await pressButtonAndWait('Import');
 
     const { workouts } = (await launchStore(services)).store.getState();
     expect(listRecords(workouts)[0].sets[0].unit).toBe('lb');
   });
 
+  it('offers a free user no import of workouts', async () => {
+    await previewFile(buildState(), buildStrongCsv({}));
+
+    expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+  });
+
   it('returns to the preview after she buys Pro for workouts', async () => {
     await previewFile(buildState(), buildStrongCsv({}));
-    expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
-    await pressAndWait('See Pro plans');
-    await pressAndWait('Subscribe yearly');
-    await pressAndWait('Import');
+    await pressButtonAndWait('See Pro plans');
+    await pressButtonAndWait('Subscribe yearly');
+    await pressButtonAndWait('Import');
 
     expect(screen.getByText('Import complete')).toBeOnTheScreen();
   });
 
-  it('shows how much is written, and cannot be left until the rest is', async () => {
+  it('stays on the write progress when Back is pressed', async () => {
     const { keyValueStorage } = await previewFile(buildState(), DRIP_CSV);
     jest
       .spyOn(keyValueStorage, 'setItem')
       .mockResolvedValueOnce()
       .mockReturnValue(new Promise(() => {}));
-    await pressAndWait('Import');
-    await pressAndWait('Back');
+    await pressButtonAndWait('Import');
+    await pressButtonAndWait('Back');
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 });
   });
@@ -110,10 +125,10 @@ describe('Import from Account', () => {
     const services = await previewFile(buildProState(), readFixture('strong-unstated-unit.csv'));
     await pressControl('radio', 'lb');
     services.keyValueStorage.setMode('diskFull');
-    await pressAndWait('Import');
+    await pressButtonAndWait('Import');
     expect(screen.getByText(/Your import isn’t saved yet/)).toBeOnTheScreen();
     services.keyValueStorage.setMode('working');
-    await pressAndWait('Import');
+    await pressButtonAndWait('Import');
 
     expect(screen.getByText('Import complete')).toBeOnTheScreen();
   });
@@ -125,11 +140,11 @@ describe('Import from Welcome', () => {
 
   async function importFile(text) {
     await previewFile({}, text);
-    await pressAndWait('Import');
+    await pressButtonAndWait('Import');
     await pressButton('Continue');
   }
 
-  async function importAndAccept(text) {
+  async function importAndAcceptDisclaimer(text) {
     await importFile(text);
     await acceptDisclaimer();
   }
@@ -142,14 +157,14 @@ describe('Import from Welcome', () => {
   });
 
   it('asks nothing that her export answers', async () => {
-    await importAndAccept(exportText);
+    await importAndAcceptDisclaimer(exportText);
     await pressButton('Not now');
 
     expect(screen.getByText('Next period in 20 days')).toBeOnTheScreen();
   });
 
   it('asks only for the last period if her export has none', async () => {
-    await importAndAccept(buildExportText({ profile }));
+    await importAndAcceptDisclaimer(buildExportText({ profile }));
     await pressButton('Friday, 1 January');
     await pressButton('Finish');
 
@@ -157,7 +172,7 @@ describe('Import from Welcome', () => {
   });
 
   it('skips the last-period question after another app’s periods', async () => {
-    await importAndAccept(DRIP_CSV);
+    await importAndAcceptDisclaimer(DRIP_CSV);
 
     expect(screen.getByText('How long is your cycle, usually?')).toBeOnTheScreen();
   });

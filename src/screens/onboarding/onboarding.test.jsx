@@ -17,6 +17,14 @@ describe('onboarding', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Please accept this to continue.');
   });
 
+  it('says that a new phone starts empty', async () => {
+    await renderApp({ state: {} });
+
+    expect(
+      screen.getByText(/A new phone starts empty without your export or photo backup/),
+    ).toBeOnTheScreen();
+  });
+
   it('requires the last start date', async () => {
     await openFirstQuestion();
     await pressButton('Continue');

@@ -3,8 +3,15 @@ import { buildCollection } from '../../../test/builders/collections';
 import { buildProState } from '../../../test/builders/state';
 import { buildSet, buildWorkout, ROUTINE, SQUAT } from '../../../test/builders/workouts';
 import { advanceTime, launchApp, relaunchApp, setAppStatus } from '../../../test/drivers/app';
-import { fillField, pressButton, pressControl } from '../../../test/drivers/controls';
+import {
+  doubleTapButton,
+  fillField,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../../test/drivers/controls';
 import { renderTab } from '../../../test/drivers/flows';
+import { readStoredRecords } from '../../../test/drivers/services';
 import * as rowRules from '../../domain/workouts/rows';
 
 const WEIGHT_FIELD = 'Back squat set 1 weight in kg';
@@ -27,11 +34,18 @@ beforeEach(async () => {
   await pressButton('Start routine Strength');
 });
 
-describe('sets', () => {
+describe('the set table', () => {
   it('logs a set equal to last time’s in one tap', async () => {
     await logSet();
 
     expect(screen.getByText('0:00 · 475 kg')).toBeOnTheScreen();
+  });
+
+  it('adds nothing to the weekly volume before Finish', async () => {
+    await logSet();
+    await pressButton('Minimise');
+
+    expect(screen.getByText('0 kg this week')).toBeOnTheScreen();
   });
 
   it.each([
@@ -71,13 +85,20 @@ describe('sets', () => {
 
     expect(screen.getByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('52,5');
   });
+
+  it('renders only the edited table on a keystroke', async () => {
+    const fillRows = jest.spyOn(rowRules, 'fillRows').mockClear();
+    await fillField(REPS_FIELD, '9');
+
+    expect(fillRows).toHaveBeenCalledTimes(1);
+  });
 });
 
-describe('exercises', () => {
+describe('the exercise list', () => {
   it.each([
     ['Move down', ['Bench press', 'Back squat']],
     ['Remove exercise', ['Bench press']],
-  ])('applies %s', async (menuItem, expectedNames) => {
+  ])('after %s, lists %j', async (menuItem, expectedNames) => {
     await pressButton('Options for Back squat');
     await pressButton(menuItem);
     const headings = screen.getAllByRole('heading', { name: /squat|press/ });
@@ -137,24 +158,38 @@ describe('the rest timer', () => {
     expect(getTimer()).toHaveTextContent(/3:00/);
   });
 
-  it('renders no set table on a tick, and one on a keystroke', async () => {
-    const fillRows = jest.spyOn(rowRules, 'fillRows');
+  it('renders no set table on a tick', async () => {
+    const fillRows = jest.spyOn(rowRules, 'fillRows').mockClear();
     await pressButton('Start timer');
     await advanceTime(5000);
-    expect(fillRows).toHaveBeenCalledTimes(0);
 
-    await fillField(REPS_FIELD, '9');
-    expect(fillRows).toHaveBeenCalledTimes(1);
+    expect(fillRows).not.toHaveBeenCalled();
   });
 });
 
 describe('ending the workout', () => {
-  it('offers to log a typed row, and names the new record', async () => {
+  it('logs a typed row on request', async () => {
     await fillField(WEIGHT_FIELD, '50');
-    await pressButton('Finish');
-    await pressButton('Log it');
+    await pressButtons('Finish', 'Log it');
+
+    expect(screen.getByText('500 kg')).toBeOnTheScreen();
+  });
+
+  it('names a new record', async () => {
+    await fillField(WEIGHT_FIELD, '50');
+    await pressButtons('Finish', 'Log it');
 
     expect(screen.getByText(/Heaviest set: 50 kg × 10/)).toBeOnTheScreen();
+  });
+
+  it('saves one workout on a double tap', async () => {
+    await logSet();
+    await doubleTapButton('Finish');
+
+    expect(await readStoredRecords(services, 'workouts:2027-01')).toMatchObject([
+      { date: '2027-01-02' },
+      { date: '2027-01-09' },
+    ]);
   });
 
   it('omits a typed row on request', async () => {

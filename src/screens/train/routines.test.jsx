@@ -88,7 +88,7 @@ describe('the routine editor', () => {
   it.each([
     ['Move down', [BENCH_PRESS_ENTRY, SQUAT_ENTRY]],
     ['Remove exercise', [BENCH_PRESS_ENTRY]],
-  ])('applies %s', async (menuItem, exercises) => {
+  ])('stores the exercises that %s leaves', async (menuItem, exercises) => {
     await pressButton('Options for Back squat');
     await pressButton(menuItem);
     await pressButton('Save');

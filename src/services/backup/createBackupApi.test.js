@@ -23,7 +23,7 @@ function waitForAbort(url, { signal }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-describe('requests', () => {
+describe('a request', () => {
   it('escapes the photo id, so that it cannot select another route', async () => {
     const fetch = jest.fn(async () => new Response(null, { status: 204 }));
 
@@ -33,7 +33,7 @@ describe('requests', () => {
   });
 });
 
-describe('failure kinds', () => {
+describe('a failed request', () => {
   it.each([
     [400, 'rejected'],
     [403, 'rejected'],
@@ -66,11 +66,11 @@ describe('failure kinds', () => {
   });
 });
 
-describe('timeout', () => {
+describe('the request timeout', () => {
   it.each([
     [14_999, false],
     [15_000, true],
-  ])('after %i ms the request has aborted set to %s', (elapsedMs, isAborted) => {
+  ])('after %i ms, signal.aborted is %s', (elapsedMs, isAborted) => {
     const fetch = jest.fn(waitForAbort);
     createApi(fetch).listPhotos(TOKEN).catch(jest.fn());
 

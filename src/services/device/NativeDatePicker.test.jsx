@@ -61,7 +61,7 @@ describe('NativeDatePicker', () => {
     );
   });
 
-  it('changes nothing when dismissed', async () => {
+  it('logs no period when dismissed', async () => {
     await openPicker();
     await picker.dismissPicker();
 

@@ -21,7 +21,7 @@ jest.mock('expo-notifications', () => ({
 const NOTIFICATION = { id: 'reminder', channelId: 'reminders', title: 'Title', body: 'Body' };
 const RESPONSE = { notification: { request: { identifier: 'reminder' } } };
 
-describe('permission', () => {
+describe('the notification permission', () => {
   it.each([
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
@@ -45,7 +45,7 @@ describe('permission', () => {
   });
 });
 
-describe('scheduling', () => {
+describe('notification scheduling', () => {
   it.each([
     [{ fireAt: new Date(1000) }, { type: 'date', date: new Date(1000) }],
     [{ dailyTime: '20:05' }, { type: 'daily', hour: 20, minute: 5 }],

@@ -15,8 +15,13 @@ describe('createPhotoLibrary', () => {
     expect(await library.getPermission()).toBe('undetermined');
   });
 
-  it('requests access to photos only', async () => {
+  it('reports a refused request as denied', async () => {
     expect(await library.requestPermission()).toBe('denied');
+  });
+
+  it('requests access to photos only', async () => {
+    await library.requestPermission();
+
     expect(requestPermissionsAsync).toHaveBeenCalledWith(false, ['photo']);
   });
 

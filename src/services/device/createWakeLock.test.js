@@ -9,7 +9,7 @@ jest.mock('expo-keep-awake', () => ({
 describe.each([
   ['acquireLock', activateKeepAwakeAsync],
   ['releaseLock', deactivateKeepAwake],
-])('%s', (methodName, libraryFunction) => {
+])('createWakeLock: %s', (methodName, libraryFunction) => {
   it('passes the workout tag', async () => {
     await createWakeLock()[methodName]();
 

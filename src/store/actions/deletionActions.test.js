@@ -10,7 +10,7 @@ import {
 } from '../../../test/drivers/services';
 import { launchStore } from '../../../test/drivers/store';
 
-const EXPECTED_REMAINS = {
+const EXPECTED_REMAINING_DATA = {
   keys: ['phasewell:entitlement', 'phasewell:formatVersion'],
   secureKeys: [],
   photoFiles: [],
@@ -29,7 +29,7 @@ async function createPopulatedStore() {
   return appStore;
 }
 
-async function listRemains({ services, backup }) {
+async function listRemainingData({ services, backup }) {
   await runPendingWork();
   return {
     keys: (await services.keyValueStorage.getAllKeys()).sort(),
@@ -42,15 +42,15 @@ async function listRemains({ services, backup }) {
 }
 
 describe('deleteAllData', () => {
-  it('leaves nothing of hers on the phone or the server', async () => {
+  it('leaves no user data on the phone or the server', async () => {
     const appStore = await createPopulatedStore();
-    expect(await listRemains(appStore)).toMatchObject({
+    expect(await listRemainingData(appStore)).toMatchObject({
       notifications: { length: 3 },
       remotePhotos: { length: 1 },
     });
     await appStore.actions.deleteAllData();
 
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
   });
 
   it('wipes the server after an offline deletion, a restart and a reconnect', async () => {
@@ -61,7 +61,7 @@ describe('deleteAllData', () => {
     expect(relaunchedStore.store.getState().isRemoteWipePending).toBe(true);
     await relaunchedStore.setNetworkMode('online');
 
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
   });
 
   it('works on a full disk, and drops the failed writes', async () => {
@@ -71,11 +71,11 @@ describe('deleteAllData', () => {
     store.setState({ entitlement: { ...PRO_ENTITLEMENT } });
     actions.saveMeal(buildMeal({ time: '09:00' }));
     await actions.deleteAllData();
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
 
     services.keyValueStorage.setMode('working');
     await actions.flushWrites();
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
   });
 
   it('waits for a write in progress', async () => {
@@ -87,7 +87,7 @@ describe('deleteAllData', () => {
     await releaseWrite();
     await deletion;
 
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
   });
 
   it('stays onboarded if secure storage fails, and completes when repeated', async () => {
@@ -99,7 +99,7 @@ describe('deleteAllData', () => {
     expect(appStore.store.getState().profile.onboardingDone).toBe(true);
     await appStore.actions.deleteAllData();
 
-    expect(await listRemains(appStore)).toEqual(EXPECTED_REMAINS);
+    expect(await listRemainingData(appStore)).toEqual(EXPECTED_REMAINING_DATA);
   });
 
   it.each([0, 1, 2])('stays onboarded if killed after %i writes', async (writeCount) => {

@@ -32,7 +32,7 @@ describe('shareExport', () => {
     ]);
   });
 
-  it('leaves out the recovery code', async () => {
+  it('omits the recovery code', async () => {
     const appStore = await createTestStore({ state: buildFullState({ photos: {} }) });
     await appStore.actions.enablePhotoBackup();
 

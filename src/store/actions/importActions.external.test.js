@@ -41,7 +41,7 @@ describe('importing periods', () => {
     });
   });
 
-  it('skips an open period that runs into a stored one', async () => {
+  it('skips an open period that overlaps a stored one', async () => {
     expect(
       await importDays([buildCycle('2027-01-09', null)], ['2027-01-08', '2027-01-09']),
     ).toEqual({ ranges: ['2027-01-09/null'], skipCounts: { overlappingPeriod: 1 } });
@@ -120,7 +120,7 @@ describe('importing workouts', () => {
     expect(listWorkouts(appStore)).toHaveLength(2);
   });
 
-  it('tells workouts without a start time apart by their titles', async () => {
+  it('distinguishes workouts without a start time by their titles', async () => {
     const appStore = await createProStore();
     await importText(appStore, buildStrongCsv({ Date: '2026-03-02' }));
     await importText(appStore, buildStrongCsv({ Date: '2026-03-02', 'Workout Name': 'Arms' }));
@@ -151,18 +151,20 @@ describe('importing workouts', () => {
   });
 });
 
-it.each([
-  'clue.cluedata',
-  'clue-measurements.json',
-  'flo.json',
-  'drip.csv',
-  'strong-header-unit.csv',
-  'hevy-kg.csv',
-])('adds the records of %s only once', async (fileName) => {
-  const appStore = await createProStore();
-  const firstPlan = await importText(appStore, readFixture(fileName));
-  const secondPlan = await importText(appStore, readFixture(fileName));
+describe('importing a file twice', () => {
+  it.each([
+    'clue.cluedata',
+    'clue-measurements.json',
+    'flo.json',
+    'drip.csv',
+    'strong-header-unit.csv',
+    'hevy-kg.csv',
+  ])('adds the records of %s only once', async (fileName) => {
+    const appStore = await createProStore();
+    const firstPlan = await importText(appStore, readFixture(fileName));
+    const secondPlan = await importText(appStore, readFixture(fileName));
 
-  expect(Object.values(firstPlan.additions).flat()).not.toEqual([]);
-  expect(Object.values(secondPlan.additions).flat()).toEqual([]);
+    expect(Object.values(firstPlan.additions).flat()).not.toEqual([]);
+    expect(Object.values(secondPlan.additions).flat()).toEqual([]);
+  });
 });

@@ -27,7 +27,7 @@ beforeAll(async () => {
   fullExportText = await exportText(await createTestStore({ state: buildFullState() }));
 });
 
-async function importInto(state, text) {
+async function importIntoState(state, text) {
   const appStore = await createTestStore({ state });
   const plan = await importText(appStore, text);
   return {
@@ -37,40 +37,6 @@ async function importInto(state, text) {
     skipCounts: getSkipCounts(plan),
   };
 }
-
-describe('pickImportDocument', () => {
-  it('resolves to the name and text of the file', async () => {
-    const { actions, services } = await createTestStore();
-    services.documentPicker.setDocument({ name: 'a.json', text: '{}' });
-
-    expect(await actions.pickImportDocument()).toEqual({ name: 'a.json', text: '{}' });
-  });
-
-  it('deletes the picker’s copy', async () => {
-    const { actions, services } = await createTestStore();
-    services.documentPicker.setDocument({ text: '{}' });
-    await actions.pickImportDocument();
-
-    expect(services.documentPicker.countCopies()).toBe(0);
-  });
-
-  it.each([
-    [50_000_001, 'fileTooLarge', 0],
-    [50_000_000, 'unreadableFile', 1],
-  ])('refuses a binary file of %i bytes as %s after %i reads', async (size, kind, readCount) => {
-    const { actions, services } = await createTestStore();
-    const pickedDocument = {
-      size,
-      readText: jest.fn().mockRejectedValue(new Error('Not text')),
-      deleteCopy: jest.fn(),
-    };
-    jest.spyOn(services.documentPicker, 'pickDocument').mockResolvedValue(pickedDocument);
-
-    await expect(actions.pickImportDocument()).rejects.toMatchObject({ kind });
-    expect(pickedDocument.readText).toHaveBeenCalledTimes(readCount);
-    expect(pickedDocument.deleteCopy).toHaveBeenCalled();
-  });
-});
 
 describe('importing a Phasewell export', () => {
   it.each([
@@ -84,11 +50,12 @@ describe('importing a Phasewell export', () => {
     const expectedValues = await readStoredValues(appStore.services);
 
     await expect(importText(appStore, text)).rejects.toMatchObject({ kind });
+    await appStore.actions.flushWrites();
     expect(await readStoredValues(appStore.services)).toEqual(expectedValues);
   });
 
   it('adds nothing on the phone that exported it', async () => {
-    const { plan, skipCounts } = await importInto(buildFullState(), fullExportText);
+    const { plan, skipCounts } = await importIntoState(buildFullState(), fullExportText);
 
     expect(Object.values(plan.additions).flat()).toEqual([]);
     expect(skipCounts).toEqual({ duplicate: 8 });
@@ -97,10 +64,10 @@ describe('importing a Phasewell export', () => {
   it('never grants Pro', async () => {
     const text = buildExportText({ entitlement: PRO_ENTITLEMENT, meals: [buildMeal()] });
 
-    expect(selectAccessLevel(await importInto(undefined, text))).toBe('lapsed');
+    expect(selectAccessLevel(await importIntoState(undefined, text))).toBe('lapsed');
   });
 
-  it('ignores what belongs to one phone', async () => {
+  it('ignores device-specific fields', async () => {
     const text = buildExportText({
       profile: { ...PROFILE, photoBackup: true },
       isAppLockEnabled: true,
@@ -108,7 +75,7 @@ describe('importing a Phasewell export', () => {
       photos: [buildPhoto(1, { remoteId: 'a', uploadState: 'uploaded', uploadedMetadata: 'b' })],
     });
 
-    expect(await importInto({}, text)).toMatchObject({
+    expect(await importIntoState({}, text)).toMatchObject({
       profile: { photoBackup: false, onboardingDone: false, disclaimerAcceptedAt: null },
       isAppLockEnabled: false,
       periodReminder: null,
@@ -121,29 +88,29 @@ describe('importing a Phasewell export', () => {
   });
 
   it('applies the settings before onboarding', async () => {
-    const { profile } = await importInto({}, fullExportText);
+    const { profile } = await importIntoState({}, fullExportText);
 
     expect(profile).toMatchObject({ avgCycleLength: 30, weightUnit: 'lb', remindersPeriod: true });
   });
 
   it('requests the permission for imported reminders', async () => {
-    const { services } = await importInto({}, fullExportText);
+    const { services } = await importIntoState({}, fullExportText);
 
     expect(await services.notifications.getPermission()).toBe('granted');
   });
 
   it('keeps the current settings after onboarding', async () => {
-    expect((await importInto(undefined, fullExportText)).profile).toEqual(PROFILE);
+    expect((await importIntoState(undefined, fullExportText)).profile).toEqual(PROFILE);
   });
 
   it('reports invalid settings', async () => {
     const text = buildExportText({ profile: { ...PROFILE, avgCycleLength: 99 } });
 
-    expect((await importInto({}, text)).skipCounts).toEqual({ invalidProfile: 1 });
+    expect((await importIntoState({}, text)).skipCounts).toEqual({ invalidProfile: 1 });
   });
 
   it('finishes an active workout at its last set', async () => {
-    const { workouts } = await importInto({}, fullExportText);
+    const { workouts } = await importIntoState({}, fullExportText);
 
     expect(listRecords(workouts)[0]).toMatchObject({
       status: 'finished',
@@ -159,7 +126,7 @@ describe('importing a Phasewell export', () => {
     });
     const expectedMeal = { phase: 'menstrual', updatedAt: '2027-01-01T08:00:00.000Z' };
 
-    expect(listRecords((await importInto(buildFullState(), text)).meals)).toMatchObject([
+    expect(listRecords((await importIntoState(buildFullState(), text)).meals)).toMatchObject([
       expectedMeal,
       expectedMeal,
     ]);
@@ -187,7 +154,7 @@ describe('importing a Phasewell export', () => {
     ['routineNameInUse', { routines: [{ ...ROUTINE, id: 'other' }] }],
   ])('skips one record as %s and adds the rest (%#)', async (kind, fields) => {
     const text = buildExportText({ ...fields, meals: [buildMeal({ time: '13:00' })] });
-    const { plan, skipCounts } = await importInto(buildFullState(), text);
+    const { plan, skipCounts } = await importIntoState(buildFullState(), text);
 
     expect(skipCounts).toEqual({ [kind]: 1 });
     expect(Object.values(plan.additions).flat()).toMatchObject([{ time: '13:00' }]);
@@ -195,16 +162,18 @@ describe('importing a Phasewell export', () => {
 
   it('converts a timestamp with an offset to UTC', async () => {
     const text = buildExportText({
-      workouts: [{ ...WORKOUT, startedAt: '2027-01-02T19:00+09:00' }],
+      workouts: [
+        { ...WORKOUT, startedAt: '2027-01-02T19:00+09:00', endedAt: '2027-01-02T19:45+09:00' },
+      ],
     });
-    const { workouts } = await importInto(undefined, text);
+    const { workouts } = await importIntoState(undefined, text);
 
     expect(workouts['2027-01'][0].startedAt).toBe('2027-01-02T10:00:00.000Z');
   });
 
   it('closes an open period of an old export when later ones are stored', async () => {
     const text = buildExportText({ cycles: [buildCycle('2026-12-02', null)] });
-    const { cycles, skipCounts } = await importInto(undefined, text);
+    const { cycles, skipCounts } = await importIntoState(undefined, text);
 
     expect(cycles[0]).toMatchObject({ startDate: '2026-12-02', endDate: '2026-12-06' });
     expect(skipCounts).toEqual({ missingEnd: 1 });
@@ -216,7 +185,7 @@ describe('importing a Phasewell export', () => {
       exercises: [exercise],
       workouts: [buildWorkout('2026-11-02', [buildSet(exercise, 40, 5)])],
     });
-    const { customExercises, workouts } = await importInto(buildFullState(), text);
+    const { customExercises, workouts } = await importIntoState(buildFullState(), text);
 
     expect(customExercises).toEqual([CUSTOM_EXERCISE]);
     expect(workouts['2026-11'][0].sets[0].exerciseId).toBe('custom-1');

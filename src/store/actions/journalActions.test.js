@@ -18,10 +18,6 @@ async function createJournalStore(entries = [ENTRY], buildState = buildProState)
   };
 }
 
-function matchKind(kind) {
-  return expect.objectContaining({ kind });
-}
-
 describe('saveJournalEntry', () => {
   it('stores one record when called twice', async () => {
     const { actions, getEntries } = await createJournalStore([]);
@@ -42,7 +38,7 @@ describe('saveJournalEntry', () => {
     const { actions } = await createJournalStore();
 
     expect(() => actions.saveJournalEntry({ ...ENTRY, id: 'other' })).toThrow(
-      matchKind('dateHasEntry'),
+      expect.objectContaining({ kind: 'dateHasEntry' }),
     );
   });
 
@@ -50,7 +46,7 @@ describe('saveJournalEntry', () => {
     const { actions } = await createJournalStore();
 
     expect(() => actions.saveJournalEntry(buildEntry('2027-01-10'))).toThrow(
-      matchKind('futureDate'),
+      expect.objectContaining({ kind: 'futureDate' }),
     );
   });
 
@@ -102,7 +98,9 @@ describe('restoreJournalEntry', () => {
     actions.deleteJournalEntry(deletedEntry);
     actions.saveTodayMood(5);
 
-    expect(() => actions.restoreJournalEntry(deletedEntry)).toThrow(matchKind('dateHasEntry'));
+    expect(() => actions.restoreJournalEntry(deletedEntry)).toThrow(
+      expect.objectContaining({ kind: 'dateHasEntry' }),
+    );
   });
 });
 
@@ -147,7 +145,7 @@ describe('changeJournalDraftDate', () => {
     actions.updateJournalDraft(TODAY, { text: 'Unsaved' });
 
     expect(() => actions.changeJournalDraftDate(ENTRY.date, TODAY)).toThrow(
-      matchKind('dateHasDraft'),
+      expect.objectContaining({ kind: 'dateHasDraft' }),
     );
   });
 });
@@ -161,6 +159,8 @@ describe('for a lapsed subscriber', () => {
   ])('%s is refused', async (actionName, argument) => {
     const { actions } = await createJournalStore([ENTRY], buildLapsedState);
 
-    expect(() => actions[actionName](argument)).toThrow(matchKind('proRequired'));
+    expect(() => actions[actionName](argument)).toThrow(
+      expect.objectContaining({ kind: 'proRequired' }),
+    );
   });
 });

@@ -9,24 +9,24 @@ import { deriveToken } from '../../services/backup/openBackup';
 import { SECRETS_KEY } from '../backup/createBackupSecrets';
 
 async function wipeWhileOffline() {
-  const app = await createBackupStore();
-  await app.addPhoto(1);
-  await app.setNetworkMode('offline');
-  await app.actions.wipePhotoData();
-  return app;
+  const photoStore = await createBackupStore();
+  await photoStore.addPhoto(1);
+  await photoStore.setNetworkMode('offline');
+  await photoStore.actions.wipePhotoData();
+  return photoStore;
 }
 
 describe('wipePhotoData', () => {
   it('leaves no record, file, secret or remote copy', async () => {
-    const app = await createBackupStore();
-    await app.addPhoto(1);
-    await app.actions.wipePhotoData();
+    const photoStore = await createBackupStore();
+    await photoStore.addPhoto(1);
+    await photoStore.actions.wipePhotoData();
 
-    expect(app.store.getState().isRemoteWipePending).toBe(false);
-    expect(app.listPhotos()).toEqual([]);
-    expect(app.services.photoFiles.listFiles()).toEqual([]);
-    expect(await app.services.secureStorage.listKeys()).toEqual([]);
-    expect(await app.backup.listPhotos()).toEqual([]);
+    expect(photoStore.store.getState().isRemoteWipePending).toBe(false);
+    expect(photoStore.listPhotos()).toEqual([]);
+    expect(photoStore.services.photoFiles.listFiles()).toEqual([]);
+    expect(await photoStore.services.secureStorage.listKeys()).toEqual([]);
+    expect(await photoStore.backup.listPhotos()).toEqual([]);
   });
 
   it('keeps only the token while offline', async () => {
@@ -42,26 +42,26 @@ describe('wipePhotoData', () => {
   });
 
   it('wipes the server after storage is cleared and the app restarts', async () => {
-    const app = await wipeWhileOffline();
-    const { keyValueStorage, secureStorage } = app.services;
+    const photoStore = await wipeWhileOffline();
+    const { keyValueStorage, secureStorage } = photoStore.services;
     await keyValueStorage.removeItems(await keyValueStorage.getAllKeys());
-    await (await app.relaunchStore()).setNetworkMode('online');
+    await (await photoStore.relaunchStore()).setNetworkMode('online');
 
-    expect(await app.backup.listPhotos()).toEqual([]);
+    expect(await photoStore.backup.listPhotos()).toEqual([]);
     expect(await secureStorage.listKeys()).toEqual([]);
   });
 
   it('wipes the server after the upload in flight', async () => {
-    const app = await createBackupStore();
-    const releaseUpload = deferNextCall(app.services.backupApi, 'uploadPhoto');
-    await app.addPhoto(1);
-    const wipe = app.actions.wipePhotoData();
+    const photoStore = await createBackupStore();
+    const releaseUpload = deferNextCall(photoStore.services.backupApi, 'uploadPhoto');
+    await photoStore.addPhoto(1);
+    const wipe = photoStore.actions.wipePhotoData();
     await jest.advanceTimersByTimeAsync(3000);
     await wipe;
-    expect(app.store.getState().isRemoteWipePending).toBe(true);
+    expect(photoStore.store.getState().isRemoteWipePending).toBe(true);
 
     await releaseUpload();
-    expect(await app.backup.listPhotos()).toEqual([]);
+    expect(await photoStore.backup.listPhotos()).toEqual([]);
   });
 
   it('stops a restore and leaves its source', async () => {
@@ -92,10 +92,10 @@ describe('wipePhotoData', () => {
   });
 
   it('has nothing pending if backup was never on', async () => {
-    const app = await createPhotoStore();
-    await app.setNetworkMode('offline');
-    await app.actions.wipePhotoData();
+    const photoStore = await createPhotoStore();
+    await photoStore.setNetworkMode('offline');
+    await photoStore.actions.wipePhotoData();
 
-    expect(app.store.getState().isRemoteWipePending).toBe(false);
+    expect(photoStore.store.getState().isRemoteWipePending).toBe(false);
   });
 });

@@ -5,10 +5,10 @@ import { interruptWritesAfter, runPendingWork } from '../../../test/drivers/serv
 
 describe('addPhoto', () => {
   it('stores the photo with a relative path and the phase of its date', async () => {
-    const app = await createPhotoStore();
-    await app.addPhoto(1, { takenAt: '2026-12-31', note: '  ' });
+    const photoStore = await createPhotoStore();
+    await photoStore.addPhoto(1, { takenAt: '2026-12-31', note: '  ' });
 
-    expect((await app.relaunchStore()).listPhotos()).toMatchObject([
+    expect((await photoStore.relaunchStore()).listPhotos()).toMatchObject([
       {
         localPath: 'photos/00000000-0000-4000-8000-000000000001.jpg',
         phase: 'menstrual',
@@ -19,43 +19,43 @@ describe('addPhoto', () => {
   });
 
   it('adds one record for a double tap', async () => {
-    const app = await createPhotoStore();
-    await Promise.all([app.addPhoto(1), app.addPhoto(1)]);
+    const photoStore = await createPhotoStore();
+    await Promise.all([photoStore.addPhoto(1), photoStore.addPhoto(1)]);
 
-    expect(app.listPhotos()).toHaveLength(1);
+    expect(photoStore.listPhotos()).toHaveLength(1);
   });
 
   it('reuses an album that differs only in letter case', async () => {
-    const app = await createPhotoStore();
-    await app.addPhoto(1, { album: ' side ' });
+    const photoStore = await createPhotoStore();
+    await photoStore.addPhoto(1, { album: ' side ' });
 
-    expect(app.listPhotos()[0].album).toBe('Side');
+    expect(photoStore.listPhotos()[0].album).toBe('Side');
   });
 
   it('rejects a future date', async () => {
-    const app = await createPhotoStore();
+    const photoStore = await createPhotoStore();
 
-    await expect(app.addPhoto(1, { takenAt: '2027-01-10' })).rejects.toMatchObject({
+    await expect(photoStore.addPhoto(1, { takenAt: '2027-01-10' })).rejects.toMatchObject({
       kind: 'futureDate',
     });
   });
 
   it('adds no record if the file cannot be written', async () => {
-    const app = await createPhotoStore();
-    app.services.photoFiles.setMode('diskFull');
+    const photoStore = await createPhotoStore();
+    photoStore.services.photoFiles.setMode('diskFull');
 
-    await expect(app.addPhoto(1)).rejects.toMatchObject({ kind: 'fileWriteFailed' });
-    expect(app.listPhotos()).toEqual([]);
+    await expect(photoStore.addPhoto(1)).rejects.toMatchObject({ kind: 'fileWriteFailed' });
+    expect(photoStore.listPhotos()).toEqual([]);
   });
 });
 
 describe('editPhoto', () => {
   it('moves and restamps a photo whose date changes', async () => {
-    const app = await createPhotoStore();
-    await app.addPhoto(1);
-    app.actions.editPhoto(buildPhoto(1, { takenAt: '2026-12-31' }));
+    const photoStore = await createPhotoStore();
+    await photoStore.addPhoto(1);
+    photoStore.actions.editPhoto(buildPhoto(1, { takenAt: '2026-12-31' }));
 
-    expect(app.listPhotos()).toMatchObject([{ takenAt: '2026-12-31', phase: 'menstrual' }]);
+    expect(photoStore.listPhotos()).toMatchObject([{ takenAt: '2026-12-31', phase: 'menstrual' }]);
   });
 });
 
@@ -78,8 +78,8 @@ describe('deletePhoto', () => {
     stopMonitors();
     // Offline, the launch itself writes no entitlement.
     services.network.setMode('offline');
-    const killedApp = await launchPhotoStore(interruptWritesAfter(services, 1));
-    killedApp.actions.deletePhoto(buildPhotoId(1));
+    const killedStore = await launchPhotoStore(interruptWritesAfter(services, 1));
+    killedStore.actions.deletePhoto(buildPhotoId(1));
     await runPendingWork();
 
     expect((await launchPhotoStore(services)).listPhotos()).toEqual([]);
@@ -87,13 +87,13 @@ describe('deletePhoto', () => {
   });
 
   it('leaves a file that no record names', async () => {
-    const app = await createPhotoStore();
-    app.services.photoFiles.writeBytes('photos/quarantined.jpg', Uint8Array.of(1));
-    await app.addPhoto(1);
-    await app.actions.deletePhoto(buildPhotoId(1));
-    await app.relaunchStore();
+    const photoStore = await createPhotoStore();
+    photoStore.services.photoFiles.writeBytes('photos/quarantined.jpg', Uint8Array.of(1));
+    await photoStore.addPhoto(1);
+    await photoStore.actions.deletePhoto(buildPhotoId(1));
+    await photoStore.relaunchStore();
 
-    expect(app.services.photoFiles.listFiles()).toEqual(['photos/quarantined.jpg']);
+    expect(photoStore.services.photoFiles.listFiles()).toEqual(['photos/quarantined.jpg']);
   });
 });
 
@@ -101,9 +101,9 @@ describe('a lapsed subscriber', () => {
   const state = buildLapsedState({ photos: buildPhotos({}) });
 
   it.each([
-    ['add a photo', (app) => app.addPhoto(2)],
-    ['edit a photo', async (app) => app.actions.editPhoto(buildPhoto(1))],
-    ['turn backup on', (app) => app.actions.enablePhotoBackup()],
+    ['add a photo', (photoStore) => photoStore.addPhoto(2)],
+    ['edit a photo', async (photoStore) => photoStore.actions.editPhoto(buildPhoto(1))],
+    ['turn backup on', (photoStore) => photoStore.actions.enablePhotoBackup()],
   ])('cannot %s', async (_description, runAction) => {
     await expect(runAction(await createPhotoStore(state))).rejects.toMatchObject({
       kind: 'proRequired',
@@ -111,9 +111,9 @@ describe('a lapsed subscriber', () => {
   });
 
   it('can delete a photo', async () => {
-    const app = await createPhotoStore(state);
-    await app.actions.deletePhoto(buildPhotoId(1));
+    const photoStore = await createPhotoStore(state);
+    await photoStore.actions.deletePhoto(buildPhotoId(1));
 
-    expect(app.listPhotos()).toEqual([]);
+    expect(photoStore.listPhotos()).toEqual([]);
   });
 });

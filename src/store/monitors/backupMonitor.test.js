@@ -40,7 +40,7 @@ async function launchSlowApp(simulation) {
     }
   }
 
-  const app = await launchPhotoStore({
+  const photoStore = await launchPhotoStore({
     ...services,
     keyValueStorage: addLatency(
       services.keyValueStorage,
@@ -57,9 +57,9 @@ async function launchSlowApp(simulation) {
 
   function killApp() {
     isKilled = true;
-    app.stopMonitors();
+    photoStore.stopMonitors();
   }
-  return { ...app, killApp };
+  return { ...photoStore, killApp };
 }
 
 function pickItem(items, index) {
@@ -71,23 +71,26 @@ const OPERATIONS = {
   async addPhoto(simulation) {
     simulation.photoCount += 1;
     const draftUri = encodeJpegDataUri(buildImageBytes(simulation.photoCount));
-    await simulation.app.actions.addPhoto({ ...buildPhoto(simulation.photoCount), draftUri });
+    await simulation.photoStore.actions.addPhoto({
+      ...buildPhoto(simulation.photoCount),
+      draftUri,
+    });
   },
-  editPhoto({ app }, index) {
-    const photo = pickItem(app.listPhotos(), index);
+  editPhoto({ photoStore }, index) {
+    const photo = pickItem(photoStore.listPhotos(), index);
     const takenAt = pickItem(['2026-11-20', '2026-12-31', '2027-01-09'], index);
     return (
       photo &&
-      app.actions.editPhoto({ ...photo, takenAt, album: pickItem(['Front', 'Side'], index) })
+      photoStore.actions.editPhoto({ ...photo, takenAt, album: pickItem(['Front', 'Side'], index) })
     );
   },
-  deletePhoto({ app }, index) {
-    app.actions.deletePhoto(pickItem(app.listPhotos(), index)?.id);
+  deletePhoto({ photoStore }, index) {
+    photoStore.actions.deletePhoto(pickItem(photoStore.listPhotos(), index)?.id);
   },
-  restampPhotos: ({ app }, index) =>
-    app.actions.saveProfileSettings({ avgCycleLength: pickItem([21, 28], index) }),
-  verifyBackup({ app }) {
-    app.actions.verifyBackup();
+  restampPhotos: ({ photoStore }, index) =>
+    photoStore.actions.saveProfileSettings({ avgCycleLength: pickItem([21, 28], index) }),
+  verifyBackup({ photoStore }) {
+    photoStore.actions.verifyBackup();
   },
   setNetwork: ({ services }, index) =>
     services.network.setMode(pickItem(['online', 'online', 'offline'], index)),
@@ -96,16 +99,16 @@ const OPERATIONS = {
   setResponseLoss(simulation, index) {
     simulation.isResponseLost = pickItem([false, true], index);
   },
-  async clearBackup({ app }) {
-    app.actions.disablePhotoBackup({ shouldDeleteCopies: true });
-    await app.actions.enablePhotoBackup();
+  async clearBackup({ photoStore }) {
+    photoStore.actions.disablePhotoBackup({ shouldDeleteCopies: true });
+    await photoStore.actions.enablePhotoBackup();
   },
   async restartApp(simulation) {
-    simulation.app.killApp();
-    simulation.app = await launchSlowApp(simulation);
+    simulation.photoStore.killApp();
+    simulation.photoStore = await launchSlowApp(simulation);
     // A kill during `clearBackup` can leave backup off.
-    if (!simulation.app.store.getState().profile.photoBackup) {
-      await simulation.app.actions.enablePhotoBackup();
+    if (!simulation.photoStore.store.getState().profile.photoBackup) {
+      await simulation.photoStore.actions.enablePhotoBackup();
     }
   },
 };
@@ -120,14 +123,14 @@ async function runSimulation(steps, storageLatencyMs) {
   const { services, backup, stopMonitors } = await createBackupStore();
   stopMonitors();
   const simulation = { services, backup, storageLatencyMs, photoCount: 0, isResponseLost: false };
-  simulation.app = await launchSlowApp(simulation);
+  simulation.photoStore = await launchSlowApp(simulation);
   for (const { operationName, index, delayMs } of steps) {
     await OPERATIONS[operationName](simulation, index);
     await jest.advanceTimersByTimeAsync(delayMs);
   }
   simulation.isResponseLost = false;
-  await simulation.app.setNetworkMode('offline');
-  await simulation.app.setNetworkMode('online');
+  await simulation.photoStore.setNetworkMode('offline');
+  await simulation.photoStore.setNetworkMode('online');
   await jest.advanceTimersByTimeAsync(DRAIN_DURATION_MS);
   return simulation;
 }
@@ -146,12 +149,12 @@ describe('the backup queue', () => {
       fc.array(STEP_ARBITRARY, { maxLength: 40, size: 'max' }),
       fc.constantFrom(...STORAGE_LATENCIES_MS),
       async (steps, storageLatencyMs) => {
-        const { app, backup, services } = await runSimulation(steps, storageLatencyMs);
+        const { photoStore, backup, services } = await runSimulation(steps, storageLatencyMs);
 
         expect(
           await readPhotosById(await backup.listPhotos(), ({ id }) => backup.downloadPhoto(id)),
         ).toEqual(
-          await readPhotosById(app.listPhotos(), ({ localPath }) =>
+          await readPhotosById(photoStore.listPhotos(), ({ localPath }) =>
             services.photoFiles.readBytes(localPath),
           ),
         );

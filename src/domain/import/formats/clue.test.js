@@ -1,14 +1,17 @@
 import { getSkipCounts, parseFixture, parseText } from '../../../../test/drivers/importParser';
 
 describe('Clue backup', () => {
-  it.each(['America/Los_Angeles', 'Pacific/Auckland'])('keeps the written dates in %s', (zone) => {
-    setTimeZone(zone);
+  it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+    'keeps the written dates in %s',
+    (timeZone) => {
+      setTimeZone(timeZone);
 
-    expect(parseFixture('clue.cluedata').cycles).toEqual([
-      { startDate: '2026-02-01', endDate: '2026-02-03' },
-      { startDate: '2026-03-01', endDate: '2026-03-01' },
-    ]);
-  });
+      expect(parseFixture('clue.cluedata').cycles).toEqual([
+        { startDate: '2026-02-01', endDate: '2026-02-03' },
+        { startDate: '2026-03-01', endDate: '2026-03-01' },
+      ]);
+    },
+  );
 
   it('counts spotting and days without a period', () => {
     expect(getSkipCounts(parseFixture('clue.cluedata'))).toEqual({ spotting: 1, otherTracking: 1 });

@@ -3,11 +3,9 @@ import { buildCycle } from '../../../../test/builders/cycles';
 import { buildLapsedState, buildProState } from '../../../../test/builders/state';
 import { renderApp } from '../../../../test/drivers/app';
 import { openTab, pressButton, pressControl } from '../../../../test/drivers/controls';
-import { selectDailyPrompt } from '../../../domain/journal/prompts';
 
-function getTodayPromptText(state) {
-  return selectDailyPrompt({ ...state, date: '2027-01-09' }).text;
-}
+const DAY_11_PROMPT = 'What would you like to cook for the first time?';
+const LATE_PROMPT = 'Is there anything you have agreed to that you would rather not do?';
 
 describe('TodayJournalCard', () => {
   it('saves an entry with one tap on a mood', async () => {
@@ -19,18 +17,16 @@ describe('TodayJournalCard', () => {
   });
 
   it('shows the daily prompt', async () => {
-    const state = buildProState();
-    await renderApp({ state });
+    await renderApp({ state: buildProState() });
 
-    expect(screen.getByText(getTodayPromptText(state))).toBeOnTheScreen();
+    expect(screen.getByText(DAY_11_PROMPT)).toBeOnTheScreen();
   });
 
   it('opens the editor with the daily prompt', async () => {
-    const state = buildProState();
-    await renderApp({ state });
+    await renderApp({ state: buildProState() });
     await pressButton('Write today’s entry');
 
-    expect(screen.getByRole('heading', { name: getTodayPromptText(state) })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: DAY_11_PROMPT })).toBeOnTheScreen();
   });
 
   it('keeps the prompt of an entry when a period start changes its phase', async () => {
@@ -41,7 +37,7 @@ describe('TodayJournalCard', () => {
     await pressButton('Start period');
     await openTab('Today');
 
-    expect(screen.getByText(getTodayPromptText(state))).toBeOnTheScreen();
+    expect(screen.getByText(LATE_PROMPT)).toBeOnTheScreen();
   });
 
   it('disables the moods for a lapsed subscriber', async () => {
