@@ -29,6 +29,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker grows past 1 GB otherwise, and then needs more than the 500 ms that Jest allows to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedOptions,
