@@ -1,0 +1,2 @@
+export * from './builders/cycles';
+export * from './builders/state';

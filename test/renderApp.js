@@ -1,0 +1,2 @@
+export * from './drivers/app';
+export * from './drivers/controls';

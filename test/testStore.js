@@ -1,0 +1,2 @@
+export * from './drivers/services';
+export * from './drivers/store';

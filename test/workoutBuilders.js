@@ -1,0 +1,2 @@
+export * from './builders/workouts';
+export { buildCollection as buildWorkoutCollection } from './builders/collections';
