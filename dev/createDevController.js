@@ -46,6 +46,9 @@ export function createDevController(services) {
       billing.setSubscription(settings.subscription);
     }
     billing.subscribe(saveSettings);
+    for (const [name, service] of switchableServices) {
+      service.setGrantListener?.(() => setMode(name, 'granted'));
+    }
     await relaunchApp();
   }
 
