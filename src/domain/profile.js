@@ -14,6 +14,7 @@ export const DEFAULT_PROFILE = {
   avgCycleLength: 28,
   avgPeriodLength: 5,
   weightUnit: 'kg',
+  weightUnitChangedAt: null,
   proteinTarget: 110,
   carbsTarget: 255,
   fatTarget: 60,

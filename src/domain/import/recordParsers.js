@@ -73,9 +73,11 @@ function createPhotoParser() {
 
 /** Returns the profile fields that move between phones, or throws if one is invalid. */
 export const parseProfile = createParser(
-  profileSettingsSchema
-    .concat(reminderSettingsSchema)
-    .shape({ id: idSchema, createdAt: timestampSchema }),
+  profileSettingsSchema.concat(reminderSettingsSchema).shape({
+    id: idSchema,
+    createdAt: timestampSchema,
+    weightUnitChangedAt: timestampSchema.nullable().default(null),
+  }),
 );
 
 /**

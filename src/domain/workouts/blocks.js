@@ -1,6 +1,6 @@
 import { updateById } from '../lists';
 import { getExercise } from './exercises';
-import { findPreviousSets } from './history';
+import { findPreviousSets, findPreviousWorkout } from './history';
 import { createRow, fillRows, hasRowInput, isRowComplete, parseRow } from './rows';
 import { groupSets } from './workout';
 
@@ -12,18 +12,31 @@ function countOccurrences(items, exerciseId) {
   return items.filter((item) => item.exerciseId === exerciseId).length;
 }
 
+/** Returns whether `profile.weightUnit` was changed after the start of `previousWorkout`. */
+function hasUnitChangedSince(previousWorkout, { weightUnitChangedAt }) {
+  return (
+    Boolean(previousWorkout && weightUnitChangedAt) &&
+    weightUnitChangedAt > previousWorkout.startedAt
+  );
+}
+
 /**
  * Appends a block for each `{ exerciseId, setCount }` of `exercises`. Without `setCount` it has as
- * many rows as last time. `workout` is the one that the blocks belong to.
+ * many rows as last time. Rows keep last time's units, unless `profile.weightUnit` has changed
+ * since. `workout` is the one that the blocks belong to.
  */
-export function appendBlocks(blocks, exercises, { workout, workouts, weightUnit, createUuid }) {
+export function appendBlocks(blocks, exercises, { workout, workouts, profile, createUuid }) {
   const result = [...blocks];
   for (const { exerciseId, setCount } of exercises) {
     const groupIndex = countOccurrences(result, exerciseId);
     const previousSets = findPreviousSets({ workouts, workout, exerciseId, groupIndex });
-    const unit = previousSets.at(-1)?.unit ?? weightUnit;
+    const previousWorkout = findPreviousWorkout({ workouts, workout, exerciseId });
+    const inheritedUnits = hasUnitChangedSince(previousWorkout, profile)
+      ? []
+      : previousSets.map((set) => set.unit);
+    const unit = inheritedUnits.at(-1) ?? profile.weightUnit;
     const rows = Array.from({ length: setCount ?? Math.max(1, previousSets.length) }, (_, index) =>
-      createRow(createUuid(), previousSets[index]?.unit ?? unit),
+      createRow(createUuid(), inheritedUnits[index] ?? unit),
     );
     result.push({ id: createUuid(), exerciseId, unit, previousSets, rows });
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PROFILE } from '../../../test/builders';
 import {
   BENCH_PRESS,
   buildSet,
@@ -28,7 +29,7 @@ function createBlocks(exercises, ...pastWorkouts) {
   return appendBlocks([], exercises, {
     workout: buildWorkout('2027-01-09'),
     workouts: buildWorkoutCollection(...pastWorkouts),
-    weightUnit: 'kg',
+    profile: PROFILE,
     createUuid: randomUUID,
   });
 }
@@ -55,6 +56,20 @@ describe('appendBlocks', () => {
     );
 
     expect(block.previousSets).toEqual([{ weight: 45, reps: 10, unit: 'kg' }]);
+  });
+
+  it.each([
+    ['the profile unit if it changed after', '2027-01-07T12:00:00.000Z', 'lb'],
+    ['the previous unit if the profile unit changed before', '2027-01-03T12:00:00.000Z', 'kg'],
+  ])('uses %s the previous workout', (_description, weightUnitChangedAt, expectedUnit) => {
+    const [block] = appendBlocks([], [{ exerciseId: SQUAT.id }], {
+      workout: buildWorkout('2027-01-09'),
+      workouts: buildWorkoutCollection(buildWorkout('2027-01-05', [buildSet(SQUAT, 50, 10, 'kg')])),
+      profile: { ...PROFILE, weightUnit: 'lb', weightUnitChangedAt },
+      createUuid: randomUUID,
+    });
+
+    expect(block).toMatchObject({ unit: expectedUnit, rows: [{ unit: expectedUnit }] });
   });
 
   it('matches the second block of an exercise to its second group last time', () => {

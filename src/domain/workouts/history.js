@@ -71,18 +71,22 @@ export function listLoggedExerciseIds(workouts, monthCount = Infinity) {
   return [...new Set(months.flatMap((month) => [...indexMonth(workouts[month]).keys()]))];
 }
 
+/** Returns the last workout before `workout` that has the exercise, or undefined. */
+export function findPreviousWorkout({ workouts, workout, exerciseId }) {
+  const [latestEntries] = iterateEarlierEntries({ workouts, workout, exerciseId });
+  return latestEntries?.[0].workout;
+}
+
 /**
  * Returns the `{ reps, weight, unit }` of the exercise in the last workout before `workout`. If it
  * had several groups of sets there, `groupIndex` selects one.
  */
 export function findPreviousSets({ workouts, workout, exerciseId, groupIndex }) {
-  const [latestEntries] = iterateEarlierEntries({ workouts, workout, exerciseId });
-  if (!latestEntries) {
+  const previousWorkout = findPreviousWorkout({ workouts, workout, exerciseId });
+  if (!previousWorkout) {
     return [];
   }
-  const groups = groupSets(latestEntries[0].workout.sets).filter(
-    (group) => group.exerciseId === exerciseId,
-  );
+  const groups = groupSets(previousWorkout.sets).filter((group) => group.exerciseId === exerciseId);
   const { sets } = groups[groupIndex] ?? groups.at(-1);
   return sets.map(({ reps, weight, unit }) => ({ reps, weight, unit }));
 }

@@ -32,7 +32,7 @@ export function createActiveWorkoutActions(context) {
     const blocks = appendBlocks([], exercises, {
       workout,
       workouts,
-      weightUnit: profile.weightUnit,
+      profile,
       createUuid: crypto.createUuid,
     });
     store.setState({ activeWorkout: { ...workout, blocks } });

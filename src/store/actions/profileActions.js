@@ -36,7 +36,12 @@ export function createProfileActions({ store, services }) {
   }
 
   function saveProfileSettings(settings) {
-    applyCycleUpdate(store, { profile: applySettings(store.getState().profile, settings) });
+    const previousProfile = store.getState().profile;
+    const profile = applySettings(previousProfile, settings);
+    if (profile.weightUnit !== previousProfile.weightUnit) {
+      profile.weightUnitChangedAt = services.clock.getNow().toISOString();
+    }
+    applyCycleUpdate(store, { profile });
   }
 
   return { completeOnboarding, saveProfileSettings };

@@ -36,6 +36,17 @@ describe('completeOnboarding', () => {
 });
 
 describe('saveProfileSettings', () => {
+  it.each([
+    ['lb', expect.stringMatching(/^2027-01-09T12:00:/)],
+    ['kg', null],
+  ])('from kg to %s sets weightUnitChangedAt to %s', async (weightUnit, expectedTimestamp) => {
+    setTimeZone('UTC');
+    const { store, actions } = await createTestStore();
+    actions.saveProfileSettings({ weightUnit });
+
+    expect(store.getState().profile.weightUnitChangedAt).toEqual(expectedTimestamp);
+  });
+
   it('rejects a cycle length greater than 45', async () => {
     const { actions } = await createTestStore();
 

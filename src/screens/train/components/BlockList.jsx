@@ -1,7 +1,6 @@
 import { useServices } from '../../../context/ServicesContext';
 import { useAppStore } from '../../../context/StoreContext';
 import { appendBlocks } from '../../../domain/workouts/blocks';
-import { useWeightUnit } from '../hooks/useWeightUnit';
 import { AddExercisePrompt } from './AddExercisePrompt';
 import { BlockCard } from './BlockCard';
 
@@ -12,12 +11,12 @@ import { BlockCard } from './BlockCard';
 export function BlockList({ workout, blocks, updateBlocks, onSetLogged }) {
   const { createUuid } = useServices().crypto;
   const workouts = useAppStore((state) => state.workouts);
-  const weightUnit = useWeightUnit();
+  const profile = useAppStore((state) => state.profile);
 
   function addExercises(exerciseIds) {
     const exercises = exerciseIds.map((exerciseId) => ({ exerciseId }));
     updateBlocks((current) =>
-      appendBlocks(current, exercises, { workout, workouts, weightUnit, createUuid }),
+      appendBlocks(current, exercises, { workout, workouts, profile, createUuid }),
     );
   }
 
