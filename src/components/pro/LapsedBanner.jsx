@@ -19,7 +19,7 @@ export function LapsedBanner() {
         tone="pro"
         icon="cloud-offline"
         title="Connect to confirm Pro"
-        message="Your records are read-only until we can reach the store."
+        message="Pro records are read-only until we can reach the store."
       />
     );
   }
@@ -29,7 +29,7 @@ export function LapsedBanner() {
     <Banner
       tone="pro"
       title={hasExpired ? 'Pro has ended' : 'Pro isn’t active'}
-      message={hasProRecords ? 'Your records are read-only.' : 'Cycle tracking stays free.'}
+      message={hasProRecords ? 'Pro records are read-only.' : 'Cycle tracking stays free.'}
       action={{ label: hasExpired ? 'Renew' : 'Get Pro', onPress: openPaywall }}
     />
   );

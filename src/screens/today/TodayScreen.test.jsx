@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCycle, buildLapsedState, buildProState, buildState } from '../../../test/builders';
 import { advanceTime, launchApp, pickDate, pressButton, renderApp } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testStore';
+import { buildWorkout, buildWorkoutCollection } from '../../../test/workoutBuilders';
 
 const openPeriodState = buildState({ cycles: [buildCycle('2027-01-06', null)] });
 
@@ -87,6 +88,13 @@ describe('TodayScreen', () => {
     await renderApp({ state: buildLapsedState() });
 
     expect(screen.getByRole('button', { name: 'Renew' })).toBeOnTheScreen();
+  });
+
+  it('tells a lapsed subscriber that only Pro records are read-only', async () => {
+    const workouts = buildWorkoutCollection(buildWorkout('2026-12-01'));
+    await renderApp({ state: buildLapsedState({ workouts }) });
+
+    expect(screen.getByText('Pro records are read-only.')).toBeOnTheScreen();
   });
 
   it('asks her to connect if Pro lapsed only because the store is unreachable', async () => {
