@@ -36,6 +36,7 @@ export function calculateWeeklyAverages(weeks) {
   }
   const countedWeeks = completedWeeks.slice(firstIndex);
   return {
+    weekCount: countedWeeks.length,
     volume: calculateMean(countedWeeks.map(({ volume }) => volume)),
     workoutCount: calculateMean(countedWeeks.map(({ workoutCount }) => workoutCount)),
   };

@@ -48,6 +48,7 @@ describe('listWeeklyTotals', () => {
 describe('calculateWeeklyAverages', () => {
   it('excludes the current week and those before the first workout', () => {
     expect(calculateWeeklyAverages(buildWeeks([0, 400, 0, 200, 100]))).toEqual({
+      weekCount: 3,
       volume: 200,
       workoutCount: 2,
     });

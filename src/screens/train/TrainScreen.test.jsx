@@ -40,6 +40,15 @@ async function selectWorkoutOption(label) {
   return services;
 }
 
+describe('Weekly charts', () => {
+  it('states the number of weeks that an average covers', async () => {
+    await openTrain();
+    await pressControl('radio', '1 year');
+
+    expect(screen.getByText('You average 22 kg a week over 18 full weeks.')).toBeOnTheScreen();
+  });
+});
+
 describe('New workout', () => {
   it('shows no error after a double tap', async () => {
     await openTrain();

@@ -34,6 +34,10 @@ function ChangeTag({ percentage }) {
   );
 }
 
+function describeAverage(amountText, weekCount) {
+  return `You average ${amountText} a week over ${formatCount(weekCount, 'full week')}.`;
+}
+
 function describeVolume({ weeks, selectedWeek, averages, unit }) {
   if (weeks.every(({ workoutCount }) => workoutCount === 0)) {
     return 'No workouts in these weeks. Your next one will show here.';
@@ -41,7 +45,9 @@ function describeVolume({ weeks, selectedWeek, averages, unit }) {
   if (selectedWeek.workoutCount > 0 && selectedWeek.volume === 0) {
     return 'Volume is reps × weight, so sets without a weight add nothing here.';
   }
-  return averages && `You average ${formatNumber(averages.volume)} ${unit} a week.`;
+  return (
+    averages && describeAverage(`${formatNumber(averages.volume)} ${unit}`, averages.weekCount)
+  );
 }
 
 /** The weekly volume and workout count. Both charts share the range and the selected week. */
@@ -107,7 +113,9 @@ export function WeeklyCharts() {
         label="Sessions per week"
         figure={hasCountLabels ? null : String(selectedWeek.workoutCount)}
         unit={formatWeek(selectedWeek)}
-        caption={averages && `You average ${formatNumber(averages.workoutCount, 1)} a week.`}
+        caption={
+          averages && describeAverage(formatNumber(averages.workoutCount, 1), averages.weekCount)
+        }
       >
         <ColumnChart bars={countBars} height={44} onSelect={selectWeek} />
       </ChartCard>
