@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { PROFILE } from '../../../test/builders';
-import {
-  BENCH_PRESS,
-  buildSet,
-  buildWorkout,
-  buildWorkoutCollection,
-  SQUAT,
-} from '../../../test/workoutBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { PROFILE } from '../../../test/builders/state';
+import { BENCH_PRESS, buildSet, buildWorkout, SQUAT } from '../../../test/builders/workouts';
 import {
   appendBlocks,
   convertWorkoutToBlocks,
@@ -28,7 +23,7 @@ const SPLIT_WORKOUT = buildWorkout('2027-01-05', [
 function createBlocks(exercises, ...pastWorkouts) {
   return appendBlocks([], exercises, {
     workout: buildWorkout('2027-01-09'),
-    workouts: buildWorkoutCollection(...pastWorkouts),
+    workouts: buildCollection(...pastWorkouts),
     profile: PROFILE,
     createUuid: randomUUID,
   });
@@ -64,7 +59,7 @@ describe('appendBlocks', () => {
   ])('uses %s the previous workout', (_description, weightUnitChangedAt, expectedUnit) => {
     const [block] = appendBlocks([], [{ exerciseId: SQUAT.id }], {
       workout: buildWorkout('2027-01-09'),
-      workouts: buildWorkoutCollection(buildWorkout('2027-01-05', [buildSet(SQUAT, 50, 10, 'kg')])),
+      workouts: buildCollection(buildWorkout('2027-01-05', [buildSet(SQUAT, 50, 10, 'kg')])),
       profile: { ...PROFILE, weightUnit: 'lb', weightUnitChangedAt },
       createUuid: randomUUID,
     });

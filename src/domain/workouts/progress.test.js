@@ -1,9 +1,5 @@
-import {
-  buildSet,
-  buildWorkout,
-  buildWorkoutCollection,
-  SQUAT,
-} from '../../../test/workoutBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildSet, buildWorkout, SQUAT } from '../../../test/builders/workouts';
 import { addDays } from '../dates';
 import { formatNumber } from '../numbers';
 import {
@@ -15,7 +11,7 @@ import {
 
 function listTwoWeeks(unit, ...workouts) {
   return listWeeklyTotals({
-    workouts: buildWorkoutCollection(...workouts),
+    workouts: buildCollection(...workouts),
     today: '2027-01-09',
     weekCount: 2,
     unit,
@@ -65,7 +61,7 @@ describe('calculateVolumeChange', () => {
     ['a decrease in a completed week', [200, 100, 0], -50],
     ['a decrease in the current week', [200, 100], 0],
     ['a week after an empty one', [0, 100], 0],
-  ])('evaluates %s', (_title, volumes, expectedPercentage) => {
+  ])('gives %s (%j) a change of %i%%', (_description, volumes, expectedPercentage) => {
     expect(calculateVolumeChange(buildWeeks(volumes), 1)).toBe(expectedPercentage);
   });
 });

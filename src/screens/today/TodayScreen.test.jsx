@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildCycle, buildLapsedState, buildProState, buildState } from '../../../test/builders';
-import { advanceTime, launchApp, pickDate, pressButton, renderApp } from '../../../test/renderApp';
-import { createTestServices } from '../../../test/testStore';
-import { buildWorkout, buildWorkoutCollection } from '../../../test/workoutBuilders';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildCycle } from '../../../test/builders/cycles';
+import { buildLapsedState, buildProState, buildState } from '../../../test/builders/state';
+import { buildWorkout } from '../../../test/builders/workouts';
+import { advanceTime, launchApp, renderApp } from '../../../test/drivers/app';
+import { pickDate, pressButton } from '../../../test/drivers/controls';
+import { createTestServices, readStoredRecords } from '../../../test/drivers/services';
 
-const openPeriodState = buildState({ cycles: [buildCycle('2027-01-06', null)] });
+const OPEN_PERIOD_STATE = buildState({ cycles: [buildCycle('2027-01-06', null)] });
 
 describe('TodayScreen', () => {
   it('moves to the next cycle day at midnight', async () => {
@@ -12,6 +15,15 @@ describe('TodayScreen', () => {
     await advanceTime(1000);
 
     expect(screen.getByLabelText('Day 12, Ovulatory (estimated)')).toBeOnTheScreen();
+  });
+
+  it('allows the new day in the date picker after midnight', async () => {
+    await renderApp({ state: buildState({ cycles: [] }), now: '2026-06-11T23:59:59' });
+    await advanceTime(1000);
+    await pressButton('Log period start');
+    await pickDate('2026-06-12');
+
+    expect(screen.getByLabelText('Day 1, Menstrual')).toBeOnTheScreen();
   });
 
   it('asks for the period start if no cycle is logged', async () => {
@@ -38,7 +50,7 @@ describe('TodayScreen', () => {
   });
 
   it('ends a period in one tap', async () => {
-    await renderApp({ state: openPeriodState });
+    await renderApp({ state: OPEN_PERIOD_STATE });
     await pressButton('End period today');
 
     expect(screen.getByText('Period logged for 6–9 Jan.')).toBeOnTheScreen();
@@ -56,22 +68,23 @@ describe('TodayScreen', () => {
     [6, '2027-01-11T12:00'],
     [10, '2027-01-15T12:00'],
   ])('explains the phase on day %i of an open period', async (_cycleDay, now) => {
-    await renderApp({ state: openPeriodState, now });
+    await renderApp({ state: OPEN_PERIOD_STATE, now });
 
     expect(screen.getByText(/your phases assume the usual 5 days/)).toBeOnTheScreen();
   });
 
   it('extends the menstrual phase to a period that ends on day 7', async () => {
-    await renderApp({ state: openPeriodState, now: '2027-01-12T12:00' });
+    await renderApp({ state: OPEN_PERIOD_STATE, now: '2027-01-12T12:00' });
     await pressButton('Ended today');
 
     expect(screen.getByLabelText('Day 7, Menstrual')).toBeOnTheScreen();
   });
 
   it('proposes the typical length for a period that is open past day 10', async () => {
-    await renderApp({ state: openPeriodState, now: '2027-01-16T12:00' });
+    const services = await renderApp({ state: OPEN_PERIOD_STATE, now: '2027-01-16T12:00' });
     await pressButton('Ended 10 Jan');
 
+    expect(await readStoredRecords(services, 'cycles')).toMatchObject([{ endDate: '2027-01-10' }]);
     expect(screen.queryByText('When did your period end?')).toBeNull();
   });
 
@@ -91,7 +104,7 @@ describe('TodayScreen', () => {
   });
 
   it('tells a lapsed subscriber that only Pro records are read-only', async () => {
-    const workouts = buildWorkoutCollection(buildWorkout('2026-12-01'));
+    const workouts = buildCollection(buildWorkout('2026-12-01'));
     await renderApp({ state: buildLapsedState({ workouts }) });
 
     expect(screen.getByText('Pro records are read-only.')).toBeOnTheScreen();
@@ -106,7 +119,7 @@ describe('TodayScreen', () => {
   });
 
   it('reports a failed write', async () => {
-    const services = await renderApp({ state: openPeriodState });
+    const services = await renderApp({ state: OPEN_PERIOD_STATE });
     services.keyValueStorage.setMode('diskFull');
     await pressButton('End period today');
 

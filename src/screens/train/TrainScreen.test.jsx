@@ -1,35 +1,32 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildLapsedState, buildProState } from '../../../test/builders';
-import {
-  advanceTime,
-  fillField,
-  openTab,
-  pickDate,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../test/renderApp';
-import { readStoredValues } from '../../../test/testStore';
+import { screen } from '@testing-library/react-native';
+import { buildCollection } from '../../../test/builders/collections';
+import { buildLapsedState, buildProState } from '../../../test/builders/state';
 import {
   BENCH_PRESS,
   buildSet,
   buildWorkout,
-  buildWorkoutCollection,
   PUSH_UP,
   SQUAT,
-} from '../../../test/workoutBuilders';
+} from '../../../test/builders/workouts';
+import {
+  doubleTapButton,
+  fillField,
+  pickDate,
+  pressButton,
+  pressControl,
+} from '../../../test/drivers/controls';
+import { addExercise, renderTab } from '../../../test/drivers/flows';
+import { readStoredRecords } from '../../../test/drivers/services';
 
 const STORED_FIELDS = {
-  workouts: buildWorkoutCollection(
+  workouts: buildCollection(
     buildWorkout('2026-09-02', [buildSet(SQUAT, 40, 10)], { name: 'First try' }),
     buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10), buildSet(BENCH_PRESS, 6.80388555, 10)]),
   ),
 };
 
-async function openTrain(state = buildProState(STORED_FIELDS)) {
-  const services = await renderApp({ state });
-  await openTab('Train');
-  return services;
+function openTrain(state = buildProState(STORED_FIELDS)) {
+  return renderTab('Train', { state });
 }
 
 async function selectWorkoutOption(label) {
@@ -52,10 +49,7 @@ describe('Weekly charts', () => {
 describe('New workout', () => {
   it('shows no error after a double tap', async () => {
     await openTrain();
-    const button = screen.getByRole('button', { name: 'New workout' });
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime();
+    await doubleTapButton('New workout');
 
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
     expect(screen.queryByText(/^Finish or discard/)).toBeNull();
@@ -64,7 +58,7 @@ describe('New workout', () => {
 
 describe('the charts', () => {
   it('state the change in volume since the week before', async () => {
-    const workouts = buildWorkoutCollection(
+    const workouts = buildCollection(
       buildWorkout('2027-01-01', [buildSet(SQUAT, 50, 10)]),
       buildWorkout('2027-01-08', [buildSet(SQUAT, 60, 10)]),
     );
@@ -74,14 +68,14 @@ describe('the charts', () => {
   });
 
   it('explain a range without workouts', async () => {
-    const workouts = buildWorkoutCollection(buildWorkout('2026-09-02'));
+    const workouts = buildCollection(buildWorkout('2026-09-02'));
     await openTrain(buildProState({ workouts }));
 
     expect(screen.getByText(/^No workouts in these weeks/)).toBeOnTheScreen();
   });
 
   it('explain a volume of 0 in a week with a workout', async () => {
-    const workouts = buildWorkoutCollection(buildWorkout('2027-01-08', [buildSet(PUSH_UP, 0, 10)]));
+    const workouts = buildCollection(buildWorkout('2027-01-08', [buildSet(PUSH_UP, 0, 10)]));
     await openTrain(buildProState({ workouts }));
 
     expect(screen.getByText(/sets without a weight add nothing/)).toBeOnTheScreen();
@@ -113,16 +107,14 @@ describe('a past workout', () => {
     const services = await selectWorkoutOption('Edit workout');
     await fillField('Bench press set 1 reps', '12');
     await pressButton('Save');
-    const [workout] = JSON.parse((await readStoredValues(services))['phasewell:workouts:2027-01']);
+    const [workout] = await readStoredRecords(services, 'workouts:2027-01');
 
     expect(workout.sets[1]).toMatchObject({ weight: 6.80388555, reps: 12 });
   });
 
   it('can gain an exercise', async () => {
     await selectWorkoutOption('Edit workout');
-    await pressButton('Add exercise');
-    await pressControl('checkbox', 'Back extension');
-    await pressButton('Add 1 exercise');
+    await addExercise('Back extension');
     await fillField('Back extension set 1 reps', '15');
     await pressButton('Save');
     await pressButton('Log it');

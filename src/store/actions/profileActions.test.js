@@ -1,7 +1,7 @@
-import { buildCycle } from '../../../test/builders';
-import { createTestStore } from '../../../test/testStore';
+import { buildCycle } from '../../../test/builders/cycles';
+import { createTestStore } from '../../../test/drivers/store';
 
-const answers = { avgCycleLength: 30, avgPeriodLength: 4 };
+const ANSWERS = { avgCycleLength: 30, avgPeriodLength: 4 };
 
 describe('completeOnboarding', () => {
   it.each([
@@ -9,14 +9,14 @@ describe('completeOnboarding', () => {
     ['closes an older period at her typical length', '2026-12-30', '2027-01-02'],
   ])('%s', async (_description, lastStartDate, endDate) => {
     const { store, actions } = await createTestStore({ state: {} });
-    actions.completeOnboarding({ ...answers, lastStartDate });
+    actions.completeOnboarding({ ...ANSWERS, lastStartDate });
 
     expect(store.getState().cycles).toMatchObject([{ startDate: lastStartDate, endDate }]);
   });
 
   it('starts with the initial targets', async () => {
     const { store, actions } = await createTestStore({ state: {} });
-    actions.completeOnboarding({ ...answers, lastStartDate: '2027-01-01' });
+    actions.completeOnboarding({ ...ANSWERS, lastStartDate: '2027-01-01' });
 
     expect(store.getState().profile).toMatchObject({
       calorieTarget: 2000,
@@ -29,7 +29,7 @@ describe('completeOnboarding', () => {
   it('keeps periods that are stored already', async () => {
     const cycles = [buildCycle('2026-12-01')];
     const { store, actions } = await createTestStore({ state: { cycles } });
-    actions.completeOnboarding(answers);
+    actions.completeOnboarding(ANSWERS);
 
     expect(store.getState().cycles).toEqual(cycles);
   });

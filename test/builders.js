@@ -1,2 +1,0 @@
-export * from './builders/cycles';
-export * from './builders/state';

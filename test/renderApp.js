@@ -1,2 +1,0 @@
-export * from './drivers/app';
-export * from './drivers/controls';

@@ -1,2 +1,0 @@
-export * from './drivers/services';
-export * from './drivers/store';

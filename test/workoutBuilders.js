@@ -1,2 +1,0 @@
-export * from './builders/workouts';
-export { buildCollection as buildWorkoutCollection } from './builders/collections';
