@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { AppText, Card, OverlineHeading, Row } from '../ui';
 
 const MIN_HEADING_WIDTH = 80;
 
 /** A label, an optional headline `figure` with its `unit`, a chart, then a `caption`. */
 export function ChartCard({ label, figure, unit, trailing, caption, children }) {
-  const { fontScale } = useWindowDimensions();
+  const headingWidth = useScaledWidth(MIN_HEADING_WIDTH);
   return (
     <Card>
       <Row isWrapping>
-        <View style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
+        <View style={[styles.heading, { flexBasis: headingWidth }]}>
           <OverlineHeading>{label}</OverlineHeading>
           {figure && (
             <AppText variant="figure">

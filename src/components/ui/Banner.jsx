@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
 import { applyOpacity } from '../../constants/palettes';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -20,7 +21,7 @@ const TONES = {
 /** An inline notice. The optional `action` is `{ label, onPress }`. */
 export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message, action }) {
   const palette = usePalette();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useScaledWidth(MIN_TEXT_WIDTH);
   const { color, tintColor = color } = TONES[tone];
   const tintStyle = {
     backgroundColor: applyOpacity(palette[tintColor], 0.1),

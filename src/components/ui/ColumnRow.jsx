@@ -1,10 +1,11 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { Row } from './Row';
 
 /** Equal columns that wrap below `minColumnWidth`, which grows with the system's text size. */
 export function ColumnRow({ minColumnWidth, children }) {
-  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  const flexBasis = useScaledWidth(minColumnWidth);
   return (
     <Row gap="md" isWrapping style={styles.row}>
       {Children.map(children, (child) => (

@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../constants/layout';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
 const MIN_TITLE_WIDTH = 80;
 
 export function SectionTitle({ title, trailing }) {
-  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useScaledWidth(MIN_TITLE_WIDTH);
   return (
     <Row isWrapping style={styles.row}>
       <AppText variant="section" role="heading" style={[styles.title, { flexBasis }]}>

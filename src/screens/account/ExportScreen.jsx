@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { useActions } from '../../context/StoreContext';
 import { useActionRunner } from '../../hooks/useActionRunner';
-import { useRecordCounts } from './useRecordCounts';
+import { useRecordCounts } from './hooks/useRecordCounts';
 
 export function ExportScreen({ navigation }) {
   const counts = useRecordCounts();

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GramFields } from '../../components/meals/GramFields';
 import { MACRO_STYLES } from '../../components/meals/macroStyles';
 import {
@@ -24,6 +24,7 @@ import {
 } from '../../domain/profile';
 import { useActionRunner } from '../../hooks/useActionRunner';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 
 const MIN_TITLE_WIDTH = 80;
 
@@ -72,7 +73,7 @@ export function ProfileScreen() {
   const profile = useAppStore((state) => state.profile);
   const { saveProfileSettings } = useActions();
   const { haptics } = useServices();
-  const { fontScale } = useWindowDimensions();
+  const titleWidth = useScaledWidth(MIN_TITLE_WIDTH);
   const runAction = useActionRunner();
   const form = useForm({
     defaultValues: buildDefaultValues(profile),
@@ -111,10 +112,7 @@ export function ProfileScreen() {
       >
         {LENGTH_FIELDS.map(({ title, ...field }) => (
           <Row key={field.name} isSpread>
-            <AppText
-              variant="row"
-              style={[styles.lengthTitle, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
-            >
+            <AppText variant="row" style={[styles.lengthTitle, { minWidth: titleWidth }]}>
               {title}
             </AppText>
             <FormField form={form} component={Stepper} unit="days" {...field} />

@@ -16,7 +16,7 @@ import { MealSuggestions } from './components/MealSuggestions';
 import { NutritionFields } from './components/NutritionFields';
 import { ServingList } from './components/ServingList';
 import { StoredMealActions } from './components/StoredMealActions';
-import { useMealForm } from './useMealForm';
+import { useMealForm } from './hooks/useMealForm';
 
 const MIN_WIDTH_FOR_SEARCH_EXAMPLE = 300;
 

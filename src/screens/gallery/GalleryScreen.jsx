@@ -14,7 +14,7 @@ import { GalleryEmptyState } from './components/GalleryEmptyState';
 import { GalleryFilters } from './components/GalleryFilters';
 import { GridRow } from './components/GridRow';
 import { PhotoTile } from './components/PhotoTile';
-import { useBackupVerification } from './useBackupVerification';
+import { useBackupVerification } from './hooks/useBackupVerification';
 
 const EMPTY_FILTER = { album: null, phase: null };
 

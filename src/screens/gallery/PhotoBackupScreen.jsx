@@ -8,7 +8,7 @@ import { BackupUnavailable } from './components/BackupUnavailable';
 import { DeleteCopiesButton } from './components/DeleteCopiesButton';
 import { FailedUploadsBanner } from './components/FailedUploadsBanner';
 import { RecoveryCodeCard } from './components/RecoveryCodeCard';
-import { useBackupVerification } from './useBackupVerification';
+import { useBackupVerification } from './hooks/useBackupVerification';
 
 const PRIVACY_ROWS = [
   {

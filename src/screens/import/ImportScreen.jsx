@@ -4,7 +4,7 @@ import { ImportIntro } from './components/ImportIntro';
 import { ImportPreview } from './components/ImportPreview';
 import { ImportProgress } from './components/ImportProgress';
 import { ImportResult } from './components/ImportResult';
-import { useImportFlow } from './useImportFlow';
+import { useImportFlow } from './hooks/useImportFlow';
 
 export function ImportScreen() {
   const flow = useImportFlow();

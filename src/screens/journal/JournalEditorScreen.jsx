@@ -7,7 +7,7 @@ import { EntryDateButton } from './components/EntryDateButton';
 import { EntryMoodCard } from './components/EntryMoodCard';
 import { EntryTextFields } from './components/EntryTextFields';
 import { TagPicker } from './components/TagPicker';
-import { useEntryForm } from './useEntryForm';
+import { useEntryForm } from './hooks/useEntryForm';
 
 function EntryEditor({ date }) {
   const scrollRef = useRef(null);

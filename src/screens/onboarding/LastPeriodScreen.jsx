@@ -3,7 +3,7 @@ import { CalendarCard } from '../../components/calendar/CalendarCard';
 import { DateCalendar } from '../../components/calendar/DateCalendar';
 import { useToday } from '../../hooks/useToday';
 import { QuestionScreen } from './components/QuestionScreen';
-import { useOnboardingCompletion } from './useOnboardingCompletion';
+import { useOnboardingCompletion } from './hooks/useOnboardingCompletion';
 
 export function LastPeriodScreen({ navigation }) {
   const today = useToday();

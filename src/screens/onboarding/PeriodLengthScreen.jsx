@@ -7,7 +7,7 @@ import { PERIOD_LENGTH_RANGE } from '../../domain/profile';
 import { useToday } from '../../hooks/useToday';
 import { LengthCard } from './components/LengthCard';
 import { QuestionScreen } from './components/QuestionScreen';
-import { useOnboardingCompletion } from './useOnboardingCompletion';
+import { useOnboardingCompletion } from './hooks/useOnboardingCompletion';
 
 function describeFirstPeriod({ startDate, avgPeriodLength, today }) {
   const endDate = getInitialEndDate({ cycles: [], profile: { avgPeriodLength }, startDate, today });

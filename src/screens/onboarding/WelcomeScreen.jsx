@@ -15,7 +15,7 @@ import { sizes, spacing } from '../../constants/layout';
 import { useAppStore } from '../../context/StoreContext';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { WelcomeNotices } from './components/WelcomeNotices';
-import { useOnboardingCompletion } from './useOnboardingCompletion';
+import { useOnboardingCompletion } from './hooks/useOnboardingCompletion';
 
 export function WelcomeScreen({ navigation, route }) {
   const hasCycles = useAppStore((state) => state.cycles.length > 0);

@@ -7,7 +7,7 @@ import { spacing } from '../../../constants/layout';
 import { useDialogs } from '../../../context/DialogContext';
 import { useSnackbar } from '../../../context/SnackbarContext';
 import { useActions } from '../../../context/StoreContext';
-import { useRecordCounts } from '../useRecordCounts';
+import { useRecordCounts } from '../hooks/useRecordCounts';
 
 const EXTRA_ITEMS = [
   { icon: 'cloud', label: 'Any photo backup and its code' },

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ListRow, Row } from '../../../components/ui';
 import { PHASE_STYLES } from '../../../constants/phases';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
+import { useRowLayout } from '../hooks/useRowLayout';
 import { DIET_STYLES, formatMacros, formatSpokenMacros, MEAL_TYPE_STYLES } from '../mealText';
-import { useRowLayout } from '../useRowLayout';
 
 export function MealIdeaRow({ idea, onOpen, onLog }) {
   const isReadOnly = useIsReadOnly();

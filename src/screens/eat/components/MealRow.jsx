@@ -1,8 +1,8 @@
 import { CalorieText } from '../../../components/meals/CalorieText';
 import { ListRow } from '../../../components/ui';
 import { formatNumber } from '../../../domain/numbers';
+import { useRowLayout } from '../hooks/useRowLayout';
 import { formatMacros, formatSpokenMacros, MEAL_TYPE_STYLES } from '../mealText';
-import { useRowLayout } from '../useRowLayout';
 
 /** `caption` says when the meal was eaten. */
 export function MealRow({ meal, caption, onPress }) {

@@ -2,7 +2,7 @@ import { AppText, Card, LinearProgress, StatisticRow } from '../../../components
 import { useAppStore } from '../../../context/StoreContext';
 import { formatNumber } from '../../../domain/numbers';
 import { countUploadStates } from '../../../domain/photos/uploadState';
-import { useIsConnected } from '../useIsConnected';
+import { useIsConnected } from '../hooks/useIsConnected';
 
 export function BackupProgressCard() {
   const { uploadedCount, pendingCount, failedCount } = useAppStore((state) =>

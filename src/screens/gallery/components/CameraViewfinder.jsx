@@ -10,7 +10,7 @@ import { listViewablePhotos } from '../../../domain/photos/photo';
 import { useActionRunner } from '../../../hooks/useActionRunner';
 import { useAppStatus } from '../../../hooks/useAppStatus';
 import { usePalette } from '../../../hooks/usePalette';
-import { useCountdown } from '../useCountdown';
+import { useCountdown } from '../hooks/useCountdown';
 import { CameraAlbumPicker } from './CameraAlbumPicker';
 import { CameraOptions } from './CameraOptions';
 import { MediaScreen } from './MediaScreen';

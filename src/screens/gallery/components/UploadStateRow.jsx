@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, ListRow } from '../../../components/ui';
 import { useActions } from '../../../context/StoreContext';
+import { useIsConnected } from '../hooks/useIsConnected';
 import { UPLOAD_STATE_STYLES } from '../photoText';
-import { useIsConnected } from '../useIsConnected';
 
 export function UploadStateRow({ photo }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { AppText, Card, SectionTitle } from '../../../components/ui';
-import { usePatterns } from '../usePatterns';
+import { usePatterns } from '../hooks/usePatterns';
 import { CycleDayMoodCard } from './CycleDayMoodCard';
 import { FindingsCard } from './FindingsCard';
 import { MetricCard } from './MetricCard';

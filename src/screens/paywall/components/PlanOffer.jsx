@@ -12,7 +12,7 @@ import { spacing } from '../../../constants/layout';
 import { useAppStore } from '../../../context/StoreContext';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { selectHasProRecords } from '../../../store/access';
-import { usePlans } from '../usePlans';
+import { usePlans } from '../hooks/usePlans';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions';
 import { ProFeatureList } from './ProFeatureList';
 

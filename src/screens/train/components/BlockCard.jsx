@@ -8,7 +8,7 @@ import { isAssisted } from '../../../domain/workouts/exercises';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
 import { useExercise } from '../hooks/useExercise';
 import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
-import { useIsLargeText } from '../useIsLargeText';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { HowToSheet } from './HowToSheet';
 import { RestDurationSheet } from './RestDurationSheet';
 import { SetTable } from './SetTable';

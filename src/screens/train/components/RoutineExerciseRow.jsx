@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CaptionedHeading, IconButton, MenuSheet, Row, Stepper } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
 import { SET_COUNT_RANGE } from '../../../domain/workouts/schemas';
 import { useIsReadOnly } from '../../../hooks/useAccessLevel';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { useExercise } from '../hooks/useExercise';
 import { useExerciseMenuItems } from '../hooks/useExerciseMenuItems';
 
 const MIN_TITLE_WIDTH = 116;
 
 export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
-  const { fontScale } = useWindowDimensions();
+  const titleWidth = useScaledWidth(MIN_TITLE_WIDTH);
   const exercise = useExercise(entry.exerciseId);
   const isReadOnly = useIsReadOnly();
   const menuItems = useExerciseMenuItems({ entry, ...listProps });
@@ -21,7 +22,7 @@ export function RoutineExerciseRow({ entry, onSetCountChange, ...listProps }) {
       <CaptionedHeading
         title={exercise.name}
         caption={exercise.muscleGroup}
-        style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        style={[styles.titles, { flexBasis: titleWidth }]}
       />
       <View style={styles.controls}>
         <Stepper

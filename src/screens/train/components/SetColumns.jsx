@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/ui';
 import { sizes } from '../../../constants/layout';
-import { useIsLargeText } from '../useIsLargeText';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 
 /** Aligns one line of the set table. Large text omits `previous`, which the placeholders repeat. */
 export function SetColumns({ number, previous, weight, reps, checkbox }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PhaseChip } from '../../../components/PhaseChip';
 import { AppText, IconTile, Row, Touchable } from '../../../components/ui';
 import { spacing } from '../../../constants/layout';
@@ -9,6 +9,7 @@ import { formatCount, formatNumber } from '../../../domain/numbers';
 import { getWorkoutVolumes } from '../../../domain/workouts/progress';
 import { getDurationMinutes } from '../../../domain/workouts/workout';
 import { formatMinutes } from '../../../domain/workouts/workoutFormats';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { useToday } from '../../../hooks/useToday';
 import { useNewRecords } from '../hooks/useNewRecords';
 import { useWeightUnit } from '../hooks/useWeightUnit';
@@ -29,7 +30,7 @@ function WorkoutIcon({ workout }) {
 
 export const WorkoutRow = memo(function WorkoutRow({ workout }) {
   const navigation = useNavigation();
-  const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useScaledWidth(MIN_NAME_WIDTH);
   const today = useToday();
   const weightUnit = useWeightUnit();
   const volume = getWorkoutVolumes(workout)[weightUnit];

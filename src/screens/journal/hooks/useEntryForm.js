@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useStoredEntry } from '../../components/journal/useStoredEntry';
-import { useServices } from '../../context/ServicesContext';
-import { useActions, useAppStore } from '../../context/StoreContext';
-import { useIsReadOnly } from '../../hooks/useAccessLevel';
-import { useActionRunner } from '../../hooks/useActionRunner';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useUndoSnackbar } from '../../hooks/useUndoSnackbar';
+import { useStoredEntry } from '../../../components/journal/useStoredEntry';
+import { useServices } from '../../../context/ServicesContext';
+import { useActions, useAppStore } from '../../../context/StoreContext';
+import { useIsReadOnly } from '../../../hooks/useAccessLevel';
+import { useActionRunner } from '../../../hooks/useActionRunner';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useUndoSnackbar } from '../../../hooks/useUndoSnackbar';
 
 /**
  * Returns the editor's state and handlers for the entry of `date`. The unsaved values are the

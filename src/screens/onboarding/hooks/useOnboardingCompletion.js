@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useActions, useAppStore } from '../../context/StoreContext';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useActions, useAppStore } from '../../../context/StoreContext';
+import { useActionRunner } from '../../../hooks/useActionRunner';
 
 /**
  * `finishOnboarding(answers)` takes a missing length from the profile. `hasImportedProfile` means

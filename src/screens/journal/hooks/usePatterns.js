@@ -1,9 +1,13 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../context/StoreContext';
-import { summarizeMood, summarizeNutrient, summarizeVolume } from '../../domain/patterns/metrics';
-import { summarizeMoodByCycleDay } from '../../domain/patterns/moodByCycleDay';
-import { summarizeTagsByPhase } from '../../domain/patterns/tagsByPhase';
-import { useToday } from '../../hooks/useToday';
+import { useAppStore } from '../../../context/StoreContext';
+import {
+  summarizeMood,
+  summarizeNutrient,
+  summarizeVolume,
+} from '../../../domain/patterns/metrics';
+import { summarizeMoodByCycleDay } from '../../../domain/patterns/moodByCycleDay';
+import { summarizeTagsByPhase } from '../../../domain/patterns/tagsByPhase';
+import { useToday } from '../../../hooks/useToday';
 
 /** Returns every summary that the Patterns screen shows. */
 export function usePatterns() {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useServices } from '../../../context/ServicesContext';
 
 export function useIsConnected() {
   const { network } = useServices();

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useActions } from '../../context/StoreContext';
+import { useActions } from '../../../context/StoreContext';
 
 /** Verifies the backup when a screen that shows upload states opens. */
 export function useBackupVerification() {

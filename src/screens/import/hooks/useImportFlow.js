@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useActions } from '../../context/StoreContext';
-import { RuleError } from '../../domain/RuleError';
-import { UNEXPECTED_ERROR_MESSAGE } from '../../hooks/useActionRunner';
+import { useActions } from '../../../context/StoreContext';
+import { RuleError } from '../../../domain/RuleError';
+import { UNEXPECTED_ERROR_MESSAGE } from '../../../hooks/useActionRunner';
 
 /**
  * The steps of an import. `preview` is the chosen document's `name` and `text` with the result of

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { PLAN_TEXT } from '../../components/pro/subscriptionText';
-import { useServices } from '../../context/ServicesContext';
+import { PLAN_TEXT } from '../../../components/pro/subscriptionText';
+import { useServices } from '../../../context/ServicesContext';
 
 const LOADING_RESULT = { plans: null, errorKind: null };
 

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import { countRecordsByKind } from '../../components/recordCounts/recordKinds';
-import { useAppStore } from '../../context/StoreContext';
-import { listLoggedSets } from '../../domain/workouts/blocks';
+import { countRecordsByKind } from '../../../components/recordCounts/recordKinds';
+import { useAppStore } from '../../../context/StoreContext';
+import { listLoggedSets } from '../../../domain/workouts/blocks';
 
 function selectRecordCounts(state) {
   const counts = countRecordsByKind(state);

@@ -1,14 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useServices } from '../../context/ServicesContext';
-import { getEarlierDate, toLocalTime } from '../../domain/dates';
-import { buildMacros } from '../../domain/meals/macros';
-import { mealSchema } from '../../domain/meals/meal';
-import { suggestMealType, TYPICAL_MEAL_TIMES } from '../../domain/meals/mealTimes';
-import { applyServingChange, suggestMealName } from '../../domain/meals/servings';
-import { parseDecimal } from '../../domain/numbers';
-import { useToday } from '../../hooks/useToday';
+import { useServices } from '../../../context/ServicesContext';
+import { getEarlierDate, toLocalTime } from '../../../domain/dates';
+import { buildMacros } from '../../../domain/meals/macros';
+import { mealSchema } from '../../../domain/meals/meal';
+import { suggestMealType, TYPICAL_MEAL_TIMES } from '../../../domain/meals/mealTimes';
+import { applyServingChange, suggestMealName } from '../../../domain/meals/servings';
+import { parseDecimal } from '../../../domain/numbers';
+import { useToday } from '../../../hooks/useToday';
 
 const BLANK_VALUES = {
   name: '',
