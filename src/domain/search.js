@@ -51,7 +51,8 @@ function matchWords(vocabulary, queryWord) {
       matches.push([word, PENALTIES.equal]);
     } else if (word.startsWith(queryWord)) {
       matches.push([word, PENALTIES.prefix]);
-    } else if (stem.includes(queryStem)) {
+    } else if (stem.startsWith(queryStem) || stem.endsWith(queryStem)) {
+      // A part of a compound, as "berries" is of "strawberry".
       matches.push([word, PENALTIES.approximate]);
     }
   }

@@ -1,6 +1,6 @@
 import { createNameSearch } from './search';
 
-const SEARCH_ITEMS = createNameSearch([
+const searchItems = createNameSearch([
   { name: 'Eggplant' },
   { name: 'Fried egg' },
   { name: 'Egg' },
@@ -12,11 +12,13 @@ const SEARCH_ITEMS = createNameSearch([
   { name: 'Cherry tomato' },
   { name: 'Cherries' },
   { name: 'Dried fig' },
+  { name: 'Strawberry' },
+  { name: 'Veggie sausage' },
   { name: 'Courgette', aliases: ['zucchini'] },
 ]);
 
 function searchNames(query) {
-  return SEARCH_ITEMS(query).map(({ name }) => name);
+  return searchItems(query).map(({ name }) => name);
 }
 
 describe('createNameSearch', () => {
@@ -42,12 +44,20 @@ describe('createNameSearch', () => {
     expect(searchNames('fried')).toEqual(['Fried egg']);
   });
 
+  it('matches the end of a compound word', () => {
+    expect(searchNames('berries')).toContain('Strawberry');
+  });
+
+  it('does not match a known word in the middle of another', () => {
+    expect(searchNames('eggs')).not.toContain('Veggie sausage');
+  });
+
   it('returns nothing if one query word matches no name', () => {
     expect(searchNames('banana split')).toEqual([]);
   });
 
   it('ranks by the number of matching words in a partial search', () => {
-    expect(SEARCH_ITEMS('warm banana bread', { isPartial: true }).map(({ name }) => name)).toEqual([
+    expect(searchItems('warm banana bread', { isPartial: true }).map(({ name }) => name)).toEqual([
       'Banana bread',
       'Banana',
       'Zaatar bread',
