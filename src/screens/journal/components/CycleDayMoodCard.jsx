@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { ChartCard } from '../../../components/charts/ChartCard';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
+import { Legend } from '../../../components/charts/Legend';
 import { IconButton } from '../../../components/ui';
-import { getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
+import { getPhaseTagStyle, getSpokenPhaseName, PHASE_STYLES } from '../../../constants/phases';
 import { DAYS_PER_WEEK } from '../../../domain/dates';
 import { MAX_MOOD } from '../../../domain/journal/entry';
 import { describeMean, formatMean, formatSampleCount } from '../../../domain/patterns/patternText';
@@ -35,6 +36,9 @@ export function CycleDayMoodCard({ days }) {
   const [chosenIndex, setChosenIndex] = useState(null);
   const selectedIndex = chosenIndex ?? Math.min(currentCycleDay, days.length) - 1;
   const selectedDay = days[selectedIndex];
+  const phases = Object.keys(PHASE_STYLES).filter((phase) =>
+    days.some((day) => day.phase === phase),
+  );
 
   // A column is narrower than a touch target, so these buttons offer a second way to select it.
   const stepButtons = (
@@ -67,6 +71,7 @@ export function CycleDayMoodCard({ days }) {
         maxValue={MAX_MOOD}
         onSelect={setChosenIndex}
       />
+      <Legend entries={phases.map(getPhaseTagStyle)} />
     </ChartCard>
   );
 }
