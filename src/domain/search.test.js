@@ -65,6 +65,6 @@ describe('createNameSearch', () => {
   });
 
   it('returns every item for a blank query', () => {
-    expect(searchNames(' ')).toHaveLength(12);
+    expect(searchNames(' ')).toHaveLength(14);
   });
 });
