@@ -37,8 +37,13 @@ export function toInstant(date, time = '00:00') {
   return moment(`${date}T${time}`).toDate();
 }
 
+/** `Date` rolls 30 February over into March, so the result is compared with `value`. */
 export function isValidDate(value) {
-  return typeof value === 'string' && moment.utc(value, DATE_FORMAT, true).isValid();
+  return (
+    typeof value === 'string' &&
+    new Date(value).toJSON() === `${value}T00:00:00.000Z` &&
+    value.length === DATE_FORMAT.length
+  );
 }
 
 export function addDays(date, dayCount) {

@@ -31,11 +31,14 @@ function addSessionIds(workout) {
 
 /** Returns every custom exercise, and the library exercises that a set or a routine refers to. */
 function listExportedExercises({ customExercises, routines }, workouts) {
-  const references = [
-    ...workouts.flatMap(({ sets }) => sets),
-    ...routines.flatMap(({ exercises }) => exercises),
+  const referenceLists = [
+    ...workouts.map(({ sets }) => sets),
+    ...routines.map(({ exercises }) => exercises),
   ];
-  const referencedIds = new Set(references.map(({ exerciseId }) => exerciseId));
+  const referencedIds = new Set();
+  for (const references of referenceLists) {
+    references.forEach(({ exerciseId }) => referencedIds.add(exerciseId));
+  }
   const libraryExercises = listExercises([])
     .filter(({ id }) => referencedIds.has(id))
     .map(({ aliases, ...exercise }) => ({ ...exercise, isCustom: false }));
