@@ -25,6 +25,6 @@ describe('AppShell', () => {
     await fillField('Fat', 'abc');
     await pressButton('Save');
 
-    expect(screenReader.announcements).toContainEqual(expect.stringMatching(/^Enter a /));
+    expect(screenReader.announcements).toContain('Fat: Enter a whole number from 1 to 999.');
   });
 });
